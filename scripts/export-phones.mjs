@@ -1,0 +1,8 @@
+// Bundles the app for Hermes on both phones, which catches imports that only the web accepts.
+import { run } from './run.mjs';
+
+// React Native ships no Hermes compiler for Linux on Arm.
+const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
+run(`npx expo export --platform ios --platform android --output-dir .expo/phones ${bytecode}`, {
+  cwd: 'app',
+});

@@ -1,0 +1,3 @@
+export * from './business';
+export * from './member';
+export * from './session';

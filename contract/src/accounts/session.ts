@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { endpoint } from '../common/endpoint';
+import { text } from '../common/fields';
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const newPasswordSchema = z.string().min(8).max(200);
+
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokensSchema>;
+
+const refreshBody = z.object({ refreshToken: text(1, 2000) });
+
+export const register = endpoint({
+  method: 'POST',
+  path: '/auth/register',
+  access: 'public',
+  summary: 'Create a sign-in',
+  creates: true,
+  body: z.object({ email: emailSchema, password: newPasswordSchema, name: text(0, 80).nullish() }),
+  reply: tokensSchema,
+});
+
+export const login = endpoint({
+  method: 'POST',
+  path: '/auth/login',
+  access: 'public',
+  summary: 'Sign in',
+  body: z.object({ email: emailSchema, password: z.string().min(1).max(200) }),
+  reply: tokensSchema,
+});
+
+export const refreshTokens = endpoint({
+  method: 'POST',
+  path: '/auth/refresh',
+  access: 'public',
+  summary: 'Trade a refresh token for a new pair. It works until its successor has been used',
+  body: refreshBody,
+  reply: tokensSchema,
+});
+
+export const logout = endpoint({
+  method: 'POST',
+  path: '/auth/logout',
+  access: 'public',
+  summary: "End this sign-in and forget its device's push token",
+  body: refreshBody,
+});

@@ -1,0 +1,3 @@
+import type { MigrationStep } from './parts';
+
+export const settings: MigrationStep = async () => undefined;

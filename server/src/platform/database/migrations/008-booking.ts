@@ -1,0 +1,3 @@
+import type { MigrationStep } from './parts';
+
+export const booking: MigrationStep = async () => undefined;

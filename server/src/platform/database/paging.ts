@@ -1,0 +1,56 @@
+import { idSchema, type Page, type PageQuery, problem } from '@receptionist/contract';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { invalidFields } from '../errors';
+
+export interface PageKey {
+  position: number;
+  id: string;
+}
+
+export function writeCursor({ position, id }: PageKey): string {
+  return Buffer.from(`${position}_${id}`).toString('base64url');
+}
+
+export function readCursor(cursor: string): PageKey {
+  const [, position, id] =
+    /^(-?\d{1,15})_(.+)$/.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
+  if (!id || !idSchema.safeParse(id).success) {
+    throw invalidFields({
+      cursor: problem('bad_cursor', 'Use the nextCursor of the previous page.'),
+    });
+  }
+  return { position: Number(position), id };
+}
+
+/**
+ * One page, highest `column` first, with the id breaking ties so that no row is repeated or missed.
+ * The query selects both, and the table has an index that ends in (column, id).
+ */
+export async function newestFirst<
+  Tables,
+  Table extends keyof Tables,
+  Row extends { id: string },
+  Item,
+>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  order: { table: Table & string; column: keyof Row & string },
+  { cursor, limit }: PageQuery,
+  toItem: (row: Row) => Item,
+): Promise<Page<Item>> {
+  const position = sql.ref(`${order.table}.${order.column}`);
+  const id = sql.ref(`${order.table}.id`);
+  const after = cursor ? readCursor(cursor) : undefined;
+  const rest = after
+    ? query.where(sql<boolean>`(${position}, ${id}) < (${after.position}, ${after.id})`)
+    : query;
+  const rows = (await rest
+    .orderBy(position, 'desc')
+    .orderBy(id, 'desc')
+    .limit(limit + 1)
+    .execute()) as Row[];
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map(toItem),
+    nextCursor: last ? writeCursor({ position: Number(last[order.column]), id: last.id }) : null,
+  };
+}

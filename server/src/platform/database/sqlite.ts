@@ -1,0 +1,107 @@
+import { closeSync, openSync } from 'node:fs';
+import BetterSqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Driver,
+  Kysely,
+  sql,
+  type SqliteDatabase,
+  SqliteDialect,
+  SqliteDriver,
+  type SqliteStatement,
+} from 'kysely';
+import type { BroadcastListener, Database } from './engine';
+import type { Tables } from './tables';
+
+export const SQLITE_FILE = 'receptionist.sqlite';
+
+const MOST_CACHED_STATEMENTS = 500;
+// The word TEXT gives the column text affinity.
+const JSON_TYPE = 'json text';
+
+type Row = Record<string, unknown>;
+
+const DECODERS: Record<string, ((stored: unknown) => unknown) | undefined> = {
+  boolean: (stored) => stored === 1,
+  [JSON_TYPE]: (stored) => JSON.parse(stored as string) as unknown,
+};
+
+/** Gives booleans and JSON the shape that PostgreSQL gives them, by each column's declared type. */
+function typedStatement(statement: BetterSqlite.Statement): SqliteStatement {
+  const encode = (parameters: readonly unknown[]) =>
+    parameters.map((value) => (typeof value === 'boolean' ? Number(value) : value));
+  const columns = (statement.reader ? statement.columns() : []).flatMap(({ name, type }) => {
+    const decode = DECODERS[type?.toLowerCase() ?? ''];
+    return decode ? [{ name, decode }] : [];
+  });
+  const decodeRow = (row: Row) => {
+    for (const { name, decode } of columns) if (row[name] !== null) row[name] = decode(row[name]);
+    return row;
+  };
+  return {
+    reader: statement.reader,
+    run: (parameters) => statement.run(encode(parameters)),
+    all: (parameters) => (statement.all(encode(parameters)) as Row[]).map(decodeRow),
+    *iterate(parameters) {
+      for (const row of statement.iterate(encode(parameters))) yield decodeRow(row as Row);
+    },
+  };
+}
+
+function withStatementCache(connection: BetterSqlite.Database): SqliteDatabase {
+  const statements = new Map<string, SqliteStatement>();
+  return {
+    close: () => connection.close(),
+    prepare(source) {
+      let statement = statements.get(source);
+      if (!statement) {
+        if (statements.size >= MOST_CACHED_STATEMENTS) statements.clear();
+        statement = typedStatement(connection.prepare(source));
+        statements.set(source, statement);
+      }
+      return statement;
+    },
+  };
+}
+
+function dialectFor(connection: BetterSqlite.Database): SqliteDialect {
+  const config = { database: withStatementCache(connection) };
+  class WriterDriver extends SqliteDriver {
+    // Taking the write lock first means another process can delay a transaction but not break it.
+    override async beginTransaction(handle: DatabaseConnection): Promise<void> {
+      await handle.executeQuery(CompiledQuery.raw('begin immediate'));
+    }
+    // SQLite rolls back by itself on a full disk; a second rollback would hide that cause.
+    override async rollbackTransaction(handle: DatabaseConnection): Promise<void> {
+      if (connection.inTransaction) await super.rollbackTransaction(handle);
+    }
+  }
+  class WriterDialect extends SqliteDialect {
+    override createDriver(): Driver {
+      return new WriterDriver(config);
+    }
+  }
+  return new WriterDialect(config);
+}
+
+export function openSqlite(file: string, listener: BroadcastListener): Database {
+  closeSync(openSync(file, 'a', 0o600));
+  const connection = new BetterSqlite(file);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  // Deleted callers and businesses must not linger in free pages.
+  connection.pragma('secure_delete = ON');
+  const db = new Kysely<Tables>({ dialect: dialectFor(connection) });
+  return {
+    db,
+    engine: {
+      name: 'sqlite',
+      jsonType: sql.raw(JSON_TYPE),
+      locksRows: false,
+      broadcast: async (text) => listener.receive(text),
+    },
+    close: () => db.destroy(),
+  };
+}

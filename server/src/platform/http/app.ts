@@ -1,0 +1,75 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import staticFiles from '@fastify/static';
+import swagger from '@fastify/swagger';
+import fastify, { type FastifyInstance, LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { version } from '../../../../package.json';
+import type { Config } from '../config';
+import { notFound } from '../errors';
+import { JSON_LIMIT_MEGABYTES, sendFailure } from './failures';
+import { applyContractSchemas } from './validation';
+
+const bearer = { type: 'http', scheme: 'bearer' } as const;
+
+/** The HTTP server with everything but the product's routes. */
+export async function createHttpApp(config: Config): Promise<FastifyInstance> {
+  const app = fastify({
+    bodyLimit: JSON_LIMIT_MEGABYTES * 1024 * 1024,
+    trustProxy: config.TRUST_PROXY,
+    routerOptions: { maxParamLength: 2000 },
+    frameworkErrors: sendFailure,
+    logController: new LogController({ disableRequestLogging: true }),
+    logger: {
+      level: config.LOG_LEVEL,
+      serializers: {
+        // A database error's other properties quote the row's values.
+        err: ({ name, code, message, stack = '' }) => ({ type: name, code, message, stack }),
+      },
+    },
+  });
+  // Addresses hold searches, numbers and signatures, so the log gets only the route's pattern.
+  app.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
+    log.info({
+      method,
+      route: routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+  app.setErrorHandler(sendFailure);
+  app.setNotFoundHandler((request, reply) => sendFailure(notFound(), request, reply));
+  applyContractSchemas(app);
+
+  const isHttps = config.PUBLIC_URL?.startsWith('https:') ?? false;
+  await app.register(helmet, {
+    // The Expo development server is another origin, and plays recordings from this one.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    strictTransportSecurity: isHttps,
+    contentSecurityPolicy: {
+      directives: {
+        connectSrc: ["'self'", 'blob:', config.PUBLIC_URL ?? "'self'"],
+        mediaSrc: ["'self'", 'blob:', config.PUBLIC_URL ?? "'self'"],
+        upgradeInsecureRequests: isHttps ? [] : null,
+      },
+    },
+  });
+  // Any origin may call: the API trusts bearer tokens, never cookies.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 3600 });
+  await app.register(rateLimit, { global: false });
+  await app.register(staticFiles, { serve: false });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'AI Receptionist API', version },
+      components: {
+        securitySchemes: { accessToken: bearer, agentKey: bearer, operatorKey: bearer },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  return app;
+}

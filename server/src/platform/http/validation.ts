@@ -1,0 +1,26 @@
+import { fieldProblemsOf } from '@receptionist/contract';
+import type { FastifyInstance } from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { invalidFields, notFound } from '../errors';
+
+/** Requests are parsed, and replies trimmed, by the contract's schemas. */
+export function applyContractSchemas(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // Many clients send a JSON content type with no body.
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : void parseJson(request, body, done)),
+  );
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (data: unknown) => {
+    const result = schema.safeParse(data ?? {});
+    if (result.success) return { value: result.data };
+    const isMalformedId =
+      httpPart === 'params' &&
+      result.error.issues.some((issue) => 'format' in issue && issue.format === 'guid');
+    return { error: isMalformedId ? notFound() : invalidFields(fieldProblemsOf(result.error)) };
+  });
+  app.setSerializerCompiler(serializerCompiler);
+}

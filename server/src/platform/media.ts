@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { problem } from '@receptionist/contract';
+import { ApiError } from './errors';
+
+const MEGABYTE = 1024 * 1024;
+
+/** Refuses a size past the limit. Call it with `Content-Length` before reading a body. */
+export function checkFileSize(bytes: number, maxMegabytes: number): void {
+  if (bytes <= maxMegabytes * MEGABYTE) return;
+  throw new ApiError(
+    413,
+    problem('file_too_large', `The file is over the limit of ${maxMegabytes} MB.`, {
+      maxMegabytes,
+    }),
+  );
+}
+
+/** Recordings and documents, in a folder for each business. A key is a path below the media folder. */
+export class MediaStore {
+  constructor(readonly root: string) {}
+
+  pathOf(key: string): string {
+    return join(this.root, key);
+  }
+
+  /** Streams to a draft that has reached the disk when this resolves. Follow with `keep` or `remove`. */
+  async receive(
+    businessId: string,
+    bytes: AsyncIterable<Uint8Array>,
+    maxMegabytes: number,
+  ): Promise<string> {
+    const key = `${businessId}/${randomUUID()}.draft`;
+    const path = this.pathOf(key);
+    async function* limited(): AsyncGenerator<Uint8Array> {
+      let size = 0;
+      for await (const chunk of bytes) {
+        size += chunk.length;
+        checkFileSize(size, maxMegabytes);
+        yield chunk;
+      }
+    }
+    await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+    try {
+      await pipeline(limited, createWriteStream(path, { mode: 0o600, flush: true }));
+    } catch (error) {
+      await this.remove(key);
+      throw error;
+    }
+    return key;
+  }
+
+  /** Gives a draft its lasting key, which ends in the true extension because iOS plays nothing else. */
+  async keep(draftKey: string, extension: string): Promise<string> {
+    const key = draftKey.replace(/draft$/, extension);
+    await rename(this.pathOf(draftKey), this.pathOf(key));
+    // A rename is durable only once its folder is synced, which Windows neither needs nor allows.
+    if (process.platform !== 'win32') {
+      const folder = await open(dirname(this.pathOf(key)));
+      await folder.sync().finally(() => folder.close());
+    }
+    return key;
+  }
+
+  /** Removes a file by its key, or a business's whole folder by its id. */
+  remove(keyOrBusinessId: string): Promise<void> {
+    return rm(this.pathOf(keyOrBusinessId), { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { colors, radius, space, surfaces, tones, TOUCH_TARGET } from '../../constants/theme';
+import type { ToastAction } from '../../services/toast';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+function renderToast({
+  type,
+  text1,
+  isVisible,
+  hide,
+  props: { action },
+}: ToastConfigParams<{ action?: ToastAction }>) {
+  if (!isVisible) return null;
+  const isError = type === 'error';
+  return (
+    <Row role="alert" aria-live="polite" style={styles.toast}>
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        color={tones[isError ? 'red' : 'green'].fill}
+      />
+      <Text variant="detail" color="onInk" style={styles.text}>
+        {text1}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        >
+          <Text variant="label" color="onInk" strong>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const config = { success: renderToast, error: renderToast };
+// Clears the tab bar, and a page's pinned button.
+const CLEARANCE = 84;
+
+export function Toasts() {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={config} position="bottom" bottomOffset={bottom + CLEARANCE} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    ...surfaces.floating,
+    width: '92%',
+    minHeight: 48,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.button,
+    backgroundColor: colors.ink,
+  },
+  text: { flex: 1, paddingVertical: space.md },
+  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+});

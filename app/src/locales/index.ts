@@ -1,0 +1,37 @@
+import 'intl-pluralrules';
+import 'dayjs/locale/de';
+import 'dayjs/locale/es';
+import 'dayjs/locale/fr';
+import 'dayjs/locale/it';
+import 'dayjs/locale/nl';
+import 'dayjs/locale/pt';
+import { type Language, languageSchema } from '@receptionist/contract';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { de } from './de';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** The first of the device's languages that the app speaks. */
+export function deviceLanguage(): Language {
+  const spoken = getLocales().flatMap(
+    ({ languageCode }) => languageSchema.safeParse(languageCode).data ?? [],
+  );
+  return spoken[0] ?? 'en';
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  initAsync: false,
+  lng: deviceLanguage(),
+  fallbackLng: 'en',
+  resources: { en: { translation: en }, de: { translation: de } },
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,48 @@
+import { getMe } from '@receptionist/contract';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { NoDataYet } from '../components/UI';
+import { space } from '../constants/theme';
+import { AccountProvider } from '../contexts/Account';
+import { useApiQuery } from '../hooks/useApiQuery';
+import { useStore } from '../hooks/useStore';
+import { onSignOut, restoreSession, session } from '../services/session';
+import { EntryStack } from './EntryStack';
+import { MemberApp } from './MemberApp';
+
+function SignedIn({ followsLaunchLink }: { followsLaunchLink: boolean }) {
+  const me = useApiQuery(getMe);
+  if (!me.data) {
+    return (
+      <SafeAreaView style={styles.waiting}>
+        <NoDataYet query={me} shape={[44, 220, 84]} />
+      </SafeAreaView>
+    );
+  }
+  const { user, member, business } = me.data;
+  if (!member || !business) return <EntryStack isSignedIn />;
+  return (
+    <AccountProvider user={user} member={member} business={business}>
+      <MemberApp followsLaunchLink={followsLaunchLink} />
+    </AccountProvider>
+  );
+}
+
+/** Chooses between signing in, onboarding and the app itself. */
+export function Root() {
+  const current = useStore(session);
+  const [hasSignedOut, setSignedOut] = useState(false);
+  useEffect(() => void restoreSession(), []);
+  useEffect(() => onSignOut(() => setSignedOut(true)), []);
+  if (current === undefined) return null;
+  return current ? (
+    <SignedIn followsLaunchLink={!hasSignedOut} />
+  ) : (
+    <EntryStack isSignedIn={false} />
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: { flex: 1, padding: space.lg },
+});

@@ -1,0 +1,5 @@
+import { StackPage } from '../../components/UI';
+
+export function CallDetailScreen() {
+  return <StackPage title="UNBUILT" />;
+}

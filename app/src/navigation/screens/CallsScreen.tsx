@@ -1,0 +1,5 @@
+import { TabPage } from '../../components/UI';
+
+export function CallsScreen() {
+  return <TabPage title="UNBUILT" />;
+}

@@ -1,0 +1,5 @@
+import { StackPage } from '../../components/UI';
+
+export function DocumentsScreen() {
+  return <StackPage title="UNBUILT" />;
+}

@@ -1,0 +1,5 @@
+import { StackPage } from '../../components/UI';
+
+export function JoinBusinessScreen() {
+  return <StackPage title="UNBUILT" />;
+}

@@ -1,0 +1,5 @@
+import { TabPage } from '../../components/UI';
+
+export function MessagesScreen() {
+  return <TabPage title="UNBUILT" />;
+}

@@ -1,0 +1,5 @@
+import { TabPage } from '../../components/UI';
+
+export function MoreScreen() {
+  return <TabPage title="UNBUILT" />;
+}

@@ -1,0 +1,5 @@
+import { StackPage } from '../../components/UI';
+
+export function NewTicketScreen() {
+  return <StackPage title="UNBUILT" />;
+}

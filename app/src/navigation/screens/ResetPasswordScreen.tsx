@@ -1,0 +1,5 @@
+import { StackPage } from '../../components/UI';
+
+export function ResetPasswordScreen() {
+  return <StackPage title="UNBUILT" />;
+}

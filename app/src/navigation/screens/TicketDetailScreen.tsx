@@ -1,0 +1,5 @@
+import { StackPage } from '../../components/UI';
+
+export function TicketDetailScreen() {
+  return <StackPage title="UNBUILT" />;
+}

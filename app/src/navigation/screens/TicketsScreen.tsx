@@ -1,0 +1,5 @@
+import { TabPage } from '../../components/UI';
+
+export function TicketsScreen() {
+  return <TabPage title="UNBUILT" />;
+}

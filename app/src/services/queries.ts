@@ -1,0 +1,39 @@
+import type { Endpoint, InputArgs, InputOf, Page, ReplyOf } from '@receptionist/contract';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { callApi, type CallOptions } from './api';
+
+export type PagedEndpoint = Endpoint & { reply: { _output: Page<{ id: string }> } };
+
+function fetchFrom<E extends Endpoint>(
+  endpoint: E,
+  input: object,
+  signal: AbortSignal,
+): Promise<ReplyOf<E>> {
+  return callApi(endpoint, ...([input, { signal }] as unknown as InputArgs<E, CallOptions>));
+}
+
+/** The cache entry for a GET. Its key starts with the endpoint's path. */
+export function apiQuery<E extends Endpoint>(endpoint: E, input?: InputOf<E>) {
+  return queryOptions({
+    queryKey: [endpoint.path, 'one', input ?? {}],
+    queryFn: ({ signal }) => fetchFrom(endpoint, input ?? {}, signal),
+    meta: { staleOn: endpoint.staleOn },
+  });
+}
+
+/** The cache entry for a list that is read page by page. */
+export function apiPages<E extends PagedEndpoint>(endpoint: E, input?: InputOf<E>) {
+  const { query } = (input ?? {}) as { query?: object };
+  return infiniteQueryOptions({
+    queryKey: [endpoint.path, 'pages', input ?? {}],
+    queryFn: ({ signal, pageParam }) =>
+      fetchFrom(
+        endpoint,
+        { ...input, query: { ...query, cursor: pageParam ?? undefined } },
+        signal,
+      ),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+    meta: { staleOn: endpoint.staleOn },
+  });
+}

@@ -22,6 +22,19 @@ export const businessEventSchema = z.object({
 });
 export type BusinessEvent = z.infer<typeof businessEventSchema>;
 
+/** What a notification can be about, and so where a tap on it leads. */
+export const notificationTargetSchema = z.object({
+  type: z.enum(['call', 'message', 'ticket', 'usage', 'billing']),
+  id: z.string(),
+});
+export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+
+/** `notificationId` is the same in the stream's event, so that the app shows the pair once. */
+export const pushPayloadSchema = notificationTargetSchema.extend({
+  notificationId: z.string().optional(),
+});
+export type PushPayload = z.infer<typeof pushPayloadSchema>;
+
 /** The stream sends a comment this often, so a client can tell a quiet line from a dead one. */
 export const HEARTBEAT_MS = 20_000;
 

@@ -1,3 +1,4 @@
 import type { Area } from '../platform/area';
+import { pushDelivery } from './pushDelivery';
 
-export const notifications: Area = { routes: [] };
+export const notifications: Area = { routes: [], jobs: [pushDelivery] };

@@ -4,7 +4,6 @@ import { accounts } from './001-accounts';
 import { platform } from './002-platform';
 import { calls } from './003-calls';
 import { billing } from './004-billing';
-import { notifications } from './005-notifications';
 import { tickets } from './006-tickets';
 import { settings } from './007-settings';
 import { booking } from './008-booking';
@@ -15,7 +14,6 @@ const steps = {
   '002-platform': platform,
   '003-calls': calls,
   '004-billing': billing,
-  '005-notifications': notifications,
   '006-tickets': tickets,
   '007-settings': settings,
   '008-booking': booking,

@@ -3,7 +3,6 @@ import type { BillingTables } from './billing';
 import type { BookingTables } from './booking';
 import type { CallTables } from './calls';
 import type { HelpTables } from './help';
-import type { NotificationTables } from './notifications';
 import type { PlatformTables } from './platform';
 import type { SettingsTables } from './settings';
 import type { TicketTables } from './tickets';
@@ -15,7 +14,6 @@ export type Tables = PlatformTables &
   AccountTables &
   CallTables &
   BillingTables &
-  NotificationTables &
   TicketTables &
   SettingsTables &
   BookingTables &

@@ -1,3 +1,0 @@
-import type { MigrationStep } from './parts';
-
-export const notifications: MigrationStep = async () => undefined;

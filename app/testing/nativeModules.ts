@@ -13,6 +13,7 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
 }));
+jest.mock('expo-file-system', () => require('./fileSystem'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-linking', () => ({
   createURL: (path) => `aireceptionist://${path.replace(/^\//, '')}`,
@@ -27,6 +28,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 require('axios').defaults.adapter = 'http';
 require('axios').defaults.proxy = false;

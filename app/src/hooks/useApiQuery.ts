@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import type { Endpoint, InputArgs, Page, ReplyOf } from '@receptionist/contract';
-import { type QueryKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, type QueryKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useContext, useEffect, useMemo } from 'react';
 import { apiPages, apiQuery, type PagedEndpoint } from '../services/queries';
 import { queryClient } from '../services/queryClient';
@@ -33,20 +33,20 @@ export function useApiQuery<E extends Endpoint>(
 
 type ItemOf<E extends Endpoint> = ReplyOf<E> extends Page<infer Item> ? Item : never;
 
-/** The same for a paged list. `items` is undefined until the first page is there. */
+/** The same for a paged list. `items` is undefined at first, and stays while a changed input loads. */
 export function useApiPages<E extends PagedEndpoint>(
   endpoint: E,
   ...[input, options]: InputArgs<E, Options>
 ) {
   const pages = apiPages(endpoint, input);
   useRefreshOnFocus(pages.queryKey);
-  const query = useInfiniteQuery({ ...pages, ...options });
+  const query = useInfiniteQuery({ ...pages, placeholderData: keepPreviousData, ...options });
   const items = useMemo(
     () => query.data?.pages.flatMap((page) => (page as Page<ItemOf<E>>).items),
     [query.data],
   );
   function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage)
+    if (query.hasNextPage && !query.isPlaceholderData && !query.isFetchingNextPage)
       void query.fetchNextPage({ cancelRefetch: false });
   }
   return { query, items, loadMore };

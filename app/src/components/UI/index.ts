@@ -13,6 +13,7 @@ export * from './IconButton';
 export * from './Layout';
 export * from './Loaded';
 export * from './Page';
+export * from './PagedList';
 export * from './PullToRefresh';
 export * from './SaveButton';
 export * from './SearchField';

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
   createBusiness,
+  createInvite,
   type Endpoint,
   getMe,
   type InputOf,
+  joinBusiness,
   pathOf,
   register,
   type ReplyOf,
@@ -101,3 +103,11 @@ export async function openBusiness(url: string, details = {}) {
 }
 
 export type TestBusiness = Awaited<ReturnType<typeof openBusiness>>;
+
+/** A new staff member who has joined by an invite, and so takes one of the plan's seats. */
+export async function inviteStaff(owner: TestUser, name = 'Test Staff') {
+  const staff = await signUp(owner.url, name);
+  const { code } = await owner.call(createInvite);
+  await staff.call(joinBusiness, { body: { code } });
+  return { ...staff, member: (await staff.call(getMe)).member! };
+}

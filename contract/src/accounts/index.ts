@@ -1,3 +1,4 @@
 export * from './business';
 export * from './member';
 export * from './session';
+export * from './team';

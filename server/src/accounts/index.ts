@@ -1,18 +1,26 @@
 import {
   createBusiness,
+  createInvite,
   getMe,
+  joinBusiness,
+  listTeam,
   login,
   logout,
   refreshTokens,
   register,
+  removeMember,
+  updateBusiness,
   updateMe,
 } from '@receptionist/contract';
 import type { Area } from '../platform/area';
 import { route } from '../platform/http/route';
 import { onboard } from './business';
+import { changeDetails } from './details';
+import { issueInvite, redeemInvite } from './invites';
 import { changeMe, readMe } from './me';
 import { checkPassword, createUser } from './passwords';
 import { endSession, refreshSession, startSession } from './sessions';
+import { readTeam, removeStaff } from './team';
 
 export const accounts: Area = {
   routes: [
@@ -32,6 +40,17 @@ export const accounts: Area = {
     }),
     route(createBusiness, ({ platform, user, body, newId }) =>
       onboard(platform, newId, user.id, body),
+    ),
+    route(updateBusiness, ({ scope, body }) =>
+      scope.write((writer) => changeDetails(writer, body)),
+    ),
+    route(createInvite, ({ scope, newId }) => issueInvite(scope, newId)),
+    route(joinBusiness, ({ platform, user, body, request }) =>
+      redeemInvite(platform, user.id, body.code, request.ip),
+    ),
+    route(listTeam, ({ scope }) => readTeam(scope)),
+    route(removeMember, ({ scope, params }) =>
+      scope.write((writer) => removeStaff(writer, params.id)),
     ),
   ],
 };

@@ -62,4 +62,12 @@ export const accounts: MigrationStep = async (db) => {
     .addColumn('createdAt', 'bigint', required)
     .execute();
   await addIndex(db, 'members', ['businessId']);
+
+  await createOwnedTable(db, 'invites')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('codeDigest', 'text', (column) => required(column).unique())
+    .addColumn('isUsed', 'boolean', startsAs(false))
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
+  await addIndex(db, 'invites', ['businessId']);
 };

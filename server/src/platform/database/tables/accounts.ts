@@ -51,6 +51,12 @@ export interface AccountTables {
     notifyTickets: Generated<boolean>;
     createdAt: number;
   };
+  invites: Owned & {
+    id: string;
+    codeDigest: string;
+    isUsed: Generated<boolean>;
+    expiresAt: number;
+  };
 }
 
 export type BusinessRow = Selectable<AccountTables['businesses']>;

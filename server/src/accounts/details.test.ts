@@ -1,0 +1,44 @@
+import { getMe, updateBusiness } from '@receptionist/contract';
+import { expect, test } from 'vitest';
+import { testServer } from '../testing/testServer';
+
+const server = testServer();
+
+test("numbers are read in the business's region, and a blank fallback clears it", async () => {
+  const owner = await server.openBusiness({ mobileE164: '+44 7400 123456' });
+  const change = (body) => owner.call(updateBusiness, { body });
+  expect(await change({ fallbackE164: '020 7946 0958', name: ' New Name ' })).toMatchObject({
+    fallbackE164: '+442079460958',
+    name: 'New Name',
+  });
+  expect((await change({})).fallbackE164).toBe('+442079460958');
+  expect((await change({ fallbackE164: ' ' })).fallbackE164).toBeNull();
+  expect((await change({ mobileE164: '415 555 0132', region: 'US' })).mobileE164).toBe(
+    '+14155550132',
+  );
+});
+
+test('only a different mobile needs verifying again, and the last verified one is kept', async () => {
+  const owner = await server.openBusiness();
+  const scope = await server.scopeOf(owner.business.id);
+  await scope.write((writer) =>
+    writer.updateBusiness({ mobileVerified: true, lastVerifiedE164: '+14155550199' }),
+  );
+  const change = (mobileE164) => owner.call(updateBusiness, { body: { mobileE164 } });
+  expect((await change('(415) 555-0199')).mobileVerified).toBe(true);
+  expect((await change('(415) 555-0132')).mobileVerified).toBe(false);
+  expect((await server.scopeOf(owner.business.id)).business.lastVerifiedE164).toBe('+14155550199');
+});
+
+test('bad numbers are named, and nothing is saved', async () => {
+  const owner = await server.openBusiness();
+  const { status, data } = await owner.send(updateBusiness, {
+    body: { name: 'Changed', mobileE164: '555-0132', fallbackE164: '415 555 0132 ext. 4' },
+  });
+  expect(status).toBe(422);
+  expect(data.error.fields).toEqual({
+    mobileE164: expect.stringMatching(/too short/),
+    fallbackE164: expect.stringMatching(/Extensions/),
+  });
+  expect((await owner.call(getMe)).business).toEqual(owner.business);
+});

@@ -1,2 +1,3 @@
 export * from './call';
 export * from './dashboard';
+export * from './report';

@@ -1,3 +1,49 @@
+import {
+  getCall,
+  getDashboard,
+  getRecording,
+  getTranscript,
+  listCalls,
+  MOST_RECORDING_MEGABYTES,
+  reportCall,
+  uploadRecording,
+} from '@receptionist/contract';
 import type { Area } from '../platform/area';
+import { notFound } from '../platform/errors';
+import { route } from '../platform/http/route';
+import { checkFileSize } from '../platform/media';
+import { mediaLink } from '../platform/mediaLinks';
+import { readDashboard } from './dashboard';
+import { pageOfCalls, readCall, readTranscript } from './readCalls';
+import { recordCheckedCall } from './recordCall';
+import { recordingRemoval, saveRecording } from './recordings/saveRecording';
 
-export const calls: Area = { routes: [] };
+export const calls: Area = {
+  jobs: [recordingRemoval],
+  routes: [
+    route(reportCall, ({ scope, params, body }) =>
+      recordCheckedCall(scope, { ...body, externalId: params.externalId }),
+    ),
+    route(
+      uploadRecording,
+      async ({ scope, params, request }) => {
+        checkFileSize(Number(request.headers['content-length'] ?? 0), MOST_RECORDING_MEGABYTES);
+        // The connection must outlive a refusal in mid-stream, or the agent would never read it.
+        const bytes = request.raw.iterator({ destroyOnReturn: false });
+        return saveRecording(scope, params.externalId, bytes).finally(() => request.raw.resume());
+      },
+      { takes: 'stream' },
+    ),
+    route(listCalls, ({ scope, query }) => pageOfCalls(scope, query)),
+    route(getCall, ({ scope, params }) => readCall(scope, params.id)),
+    route(getTranscript, async ({ scope, params }) => ({
+      items: await readTranscript(scope, params.id),
+    })),
+    route(getRecording, async ({ scope, params }) => {
+      const { recordingKey } = await readCall(scope, params.id);
+      if (!recordingKey) throw notFound();
+      return mediaLink(scope.services, recordingKey);
+    }),
+    route(getDashboard, ({ scope, query }) => readDashboard(scope, query.days)),
+  ],
+};

@@ -1,0 +1,81 @@
+import {
+  type CallReport,
+  fieldProblemsOf,
+  type ImportedReport,
+  importedReportSchema,
+} from '@receptionist/contract';
+import { syncMessages } from '../messages/syncMessages';
+import { invalidFields } from '../platform/errors';
+import type { Scope, Writer } from '../platform/scope';
+import {
+  CALL_COLUMNS,
+  type CallChange,
+  changesAnything,
+  hasNewTurns,
+  planChanges,
+} from './callChanges';
+import { addToDays, dayDifferences } from './dayTotals';
+
+async function saveCalls({ db }: Writer, changes: CallChange[]): Promise<void> {
+  const created = changes.filter(({ isNew }) => isNew).map(({ after }) => after);
+  if (created.length > 0) await db.insertInto('calls').values(created).execute();
+  for (const { before, after } of changes.filter(({ isNew }) => !isNew)) {
+    const changed = CALL_COLUMNS.filter((name) => before[name] !== after[name]);
+    if (changed.length === 0) continue;
+    const values = Object.fromEntries(changed.map((name) => [name, after[name]]));
+    await db.updateTable('calls').set(values).where('id', '=', after.id).execute();
+  }
+
+  const transcripts = changes
+    .filter(hasNewTurns)
+    .map(({ after, turns }) => ({ callId: after.id, turns: JSON.stringify(turns) }));
+  if (transcripts.length === 0) return;
+  await db
+    .insertInto('transcripts')
+    .values(transcripts)
+    .onConflict((clash) =>
+      clash.column('callId').doUpdateSet((row) => ({ turns: row.ref('excluded.turns') })),
+    )
+    .execute();
+}
+
+/** Writes the calls and all that is derived from them. Gives the changes that were not repeats. */
+export async function applyChanges(writer: Writer, planned: CallChange[]): Promise<CallChange[]> {
+  const changes = planned.filter(changesAnything);
+  await saveCalls(writer, changes);
+  await addToDays(writer, dayDifferences(changes));
+  await syncMessages(writer, changes);
+  return changes;
+}
+
+export interface RecordOptions {
+  /** Notifies no one. */
+  quiet?: boolean;
+}
+
+export function recordCheckedCall(
+  scope: Scope,
+  report: ImportedReport,
+  _options: RecordOptions = {},
+): Promise<{ id: string }> {
+  return scope.write(async (writer) => {
+    const planned = await planChanges(writer, [report]);
+    for (const { after } of await applyChanges(writer, planned)) {
+      if (after.listed) writer.publish({ type: 'call', id: after.id });
+      if (after.messageId) writer.publish({ type: 'message', id: after.messageId });
+    }
+    return { id: planned[0]!.after.id };
+  });
+}
+
+/** What the agent's route does, for a caller in this process. */
+export async function recordCall(
+  scope: Scope,
+  externalId: string,
+  report: CallReport,
+  options?: RecordOptions,
+): Promise<{ id: string }> {
+  const checked = importedReportSchema.safeParse({ ...report, externalId });
+  if (!checked.success) throw invalidFields(fieldProblemsOf(checked.error));
+  return recordCheckedCall(scope, checked.data, options);
+}

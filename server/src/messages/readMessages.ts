@@ -1,0 +1,53 @@
+import {
+  isoInstant,
+  type listMessages,
+  type Message,
+  type ParsedInputOf,
+  type ReplyOf,
+} from '@receptionist/contract';
+import { newestFirst } from '../platform/database/paging';
+import type { Reader } from '../platform/scope';
+import { readCounts } from './counts';
+
+const FILTERS = {
+  todo: { column: 'isDone', value: false },
+  unread: { column: 'isRead', value: false },
+  flagged: { column: 'isFlagged', value: true },
+} as const;
+
+function allMessages({ db }: Reader) {
+  return db
+    .selectFrom('messages')
+    .innerJoin('calls', 'calls.id', 'messages.callId')
+    .selectAll('messages')
+    .select(['callerE164', 'callerName', 'callbackE164', 'message as body'])
+    .$narrowType<{ body: string }>();
+}
+
+type Instants = 'createdAt' | 'receivedAt';
+
+function toMessage(row: Omit<Message, Instants> & Record<Instants, number>): Message {
+  return { ...row, createdAt: isoInstant(row.createdAt), receivedAt: isoInstant(row.receivedAt) };
+}
+
+export async function readMessage(reader: Reader, id: string): Promise<Message> {
+  return toMessage(
+    await allMessages(reader).where('messages.id', '=', id).executeTakeFirstOrThrow(),
+  );
+}
+
+export async function pageOfMessages(
+  reader: Reader,
+  { filter, ...page }: ParsedInputOf<typeof listMessages>['query'],
+): Promise<ReplyOf<typeof listMessages>> {
+  // Read first, so that `lastReceivedAt` never covers a message that is missing from the page.
+  const { unread, todo, lastReceivedAt } = await readCounts(reader);
+  let query = allMessages(reader);
+  if (filter) query = query.where(FILTERS[filter].column, '=', FILTERS[filter].value);
+  return {
+    ...(await newestFirst(query, { table: 'messages', column: 'createdAt' }, page, toMessage)),
+    unreadCount: unread,
+    todoCount: todo,
+    lastReceivedAt: lastReceivedAt ? isoInstant(lastReceivedAt) : null,
+  };
+}

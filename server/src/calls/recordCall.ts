@@ -5,6 +5,7 @@ import {
   importedReportSchema,
 } from '@receptionist/contract';
 import { syncMessages } from '../messages/syncMessages';
+import { announceCall } from '../notifications/announceCall';
 import { invalidFields } from '../platform/errors';
 import type { Scope, Writer } from '../platform/scope';
 import {
@@ -15,6 +16,7 @@ import {
   planChanges,
 } from './callChanges';
 import { addToDays, dayDifferences } from './dayTotals';
+import { isListed } from './mergeReport';
 
 async function saveCalls({ db }: Writer, changes: CallChange[]): Promise<void> {
   const created = changes.filter(({ isNew }) => isNew).map(({ after }) => after);
@@ -48,6 +50,23 @@ export async function applyChanges(writer: Writer, planned: CallChange[]): Promi
   return changes;
 }
 
+async function announce(
+  writer: Writer,
+  { before, after }: CallChange,
+  quiet = false,
+): Promise<void> {
+  if (!isListed(after)) return;
+  const message = after.messageId ? { id: after.messageId, body: after.message ?? '' } : undefined;
+  writer.publish({ type: 'call', id: after.id });
+  if (message) writer.publish({ type: 'message', id: message.id });
+  await announceCall(writer, {
+    call: after,
+    isNewCall: !before.listed,
+    newMessage: before.messageId ? undefined : message,
+    imported: quiet,
+  });
+}
+
 export interface RecordOptions {
   /** Notifies no one. */
   quiet?: boolean;
@@ -56,14 +75,11 @@ export interface RecordOptions {
 export function recordCheckedCall(
   scope: Scope,
   report: ImportedReport,
-  _options: RecordOptions = {},
+  { quiet }: RecordOptions = {},
 ): Promise<{ id: string }> {
   return scope.write(async (writer) => {
     const planned = await planChanges(writer, [report]);
-    for (const { after } of await applyChanges(writer, planned)) {
-      if (after.listed) writer.publish({ type: 'call', id: after.id });
-      if (after.messageId) writer.publish({ type: 'message', id: after.messageId });
-    }
+    for (const change of await applyChanges(writer, planned)) await announce(writer, change, quiet);
     return { id: planned[0]!.after.id };
   });
 }

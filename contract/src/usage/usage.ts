@@ -54,7 +54,7 @@ export const listUsagePeriods = endpoint({
   staleOn,
 });
 
-/** Minutes that count in usage but are free: reported after their period closed, or from before the first. */
+/** Minutes that count in usage but are free: reported late, from before going live, or while cancelled. */
 const notBilledMinutes = z.number();
 
 const ledgerDaySchema = z.object({

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { applyBillingChange, type BillingChange } from './changes';
+import { chargedCents, estimateOf, estimateSchema, overageCents } from './estimate';
+import { termsAfterRenewal } from './periods';
+import { type BillingFacts, type BillingState, includedMinutes, sumOf } from './state';
+
+export const changePreviewSchema = z.object({
+  /** Null when something applies at once; otherwise the renewal date. */
+  appliesOn: z.string().nullable(),
+  /** What the plan and add-ons add to this period's invoice. */
+  chargeCents: z.number(),
+  /** How this period's overage changes: negative when new minutes cover some of it. */
+  overageChangeCents: z.number(),
+  /** This period's invoice so far, with the change. */
+  estimate: estimateSchema,
+  /** The plan and add-ons in each later month, before overage and after any trial. */
+  monthlyCents: z.number(),
+  monthlyChangeCents: z.number(),
+  /** The allowance at once, and from the renewal. */
+  includedMinutes: z.number(),
+  laterIncludedMinutes: z.number(),
+  renewsOn: z.string(),
+  endsTrial: z.boolean(),
+});
+export type ChangePreview = z.infer<typeof changePreviewSchema>;
+
+/** What each month after this one costs before overage. */
+export function laterMonthlyCents(state: BillingState, { catalogue }: BillingFacts): number {
+  if (state.cancelsAtRenewal || state.canceledOn) return 0;
+  const { plan, addOns } = termsAfterRenewal(state, catalogue);
+  return plan.monthlyCents + sumOf(addOns, ({ cents }) => cents);
+}
+
+function waitsForRenewal(state: BillingState, next: BillingState): boolean {
+  if (next.plan.id !== state.plan.id || next.addOns.length > state.addOns.length) return false;
+  return (
+    (next.cancelsAtRenewal && !state.cancelsAtRenewal) ||
+    (next.nextPlan !== null && next.nextPlan.id !== state.nextPlan?.id) ||
+    next.addOns.some(({ ending }, index) => ending && !state.addOns[index]?.ending)
+  );
+}
+
+/** What a change would do, found by making it. Throws the same `BillingRefusal`. */
+export function previewOf(
+  state: BillingState,
+  change: BillingChange,
+  facts: BillingFacts,
+): ChangePreview {
+  const next = applyBillingChange(state, change, facts);
+  const overageChangeCents = overageCents(next) - overageCents(state);
+  const monthlyCents = laterMonthlyCents(next, facts);
+  const renewsOn = next.period.periodEnd;
+  return {
+    appliesOn: waitsForRenewal(state, next) ? renewsOn : null,
+    chargeCents: chargedCents(next) - chargedCents(state) - overageChangeCents,
+    overageChangeCents,
+    estimate: estimateOf(next),
+    monthlyCents,
+    monthlyChangeCents: monthlyCents - laterMonthlyCents(state, facts),
+    includedMinutes: includedMinutes(next),
+    laterIncludedMinutes: includedMinutes(termsAfterRenewal(next, facts.catalogue)),
+    renewsOn,
+    endsTrial: state.trial && !next.trial,
+  };
+}

@@ -6,7 +6,13 @@ import { apiPages, apiQuery, type PagedEndpoint } from '../services/queries';
 import { queryClient } from '../services/queryClient';
 
 interface Options {
-  enabled?: boolean;
+  enabled?: boolean | (() => boolean);
+}
+
+/** A copy from elsewhere in the cache, to show until the server has answered. */
+interface Seed<Data> {
+  initialData?: () => Data | undefined;
+  initialDataUpdatedAt?: number;
 }
 
 function useRefreshOnFocus(queryKey: QueryKey): void {
@@ -24,7 +30,7 @@ function useRefreshOnFocus(queryKey: QueryKey): void {
 /** Cached at once; refreshed on focus and by the events in the endpoint's `staleOn`. */
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
-  ...[input, options]: InputArgs<E, Options>
+  ...[input, options]: InputArgs<E, Options & Seed<ReplyOf<E>>>
 ) {
   const query = apiQuery(endpoint, input);
   useRefreshOnFocus(query.queryKey);

@@ -6,8 +6,8 @@ import { NoDataYet } from '../components/UI';
 import { space } from '../constants/theme';
 import { AccountProvider } from '../contexts/Account';
 import { useApiQuery } from '../hooks/useApiQuery';
-import { useStore } from '../hooks/useStore';
-import { onSignOut, restoreSession, session } from '../services/session';
+import { useRestoredSession } from '../hooks/useRestoredSession';
+import { onSignOut } from '../services/session';
 import { EntryStack } from './EntryStack';
 import { MemberApp } from './MemberApp';
 
@@ -31,9 +31,8 @@ function SignedIn({ followsLaunchLink }: { followsLaunchLink: boolean }) {
 
 /** Chooses between signing in, onboarding and the app itself. */
 export function Root() {
-  const current = useStore(session);
+  const current = useRestoredSession();
   const [hasSignedOut, setSignedOut] = useState(false);
-  useEffect(() => void restoreSession(), []);
   useEffect(() => onSignOut(() => setSignedOut(true)), []);
   if (current === undefined) return null;
   return current ? (

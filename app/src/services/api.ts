@@ -10,7 +10,7 @@ import axios, { type AxiosError, CanceledError } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { ApiFailure, failureFrom } from './failure';
 import { serverAddress } from './serverAddress';
-import { endSession, rotateTokens, type Session, session } from './session';
+import { endSession, restoreSession, rotateTokens, type Session, session } from './session';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
@@ -22,20 +22,29 @@ declare module 'axios' {
 
 const TIMEOUT_MS = 15_000;
 
-export const http = axios.create({ baseURL: serverAddress, timeout: TIMEOUT_MS });
+export const http = axios.create({
+  baseURL: serverAddress,
+  timeout: TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
 
 const renewals = new WeakMap<Session, Promise<void>>();
 
 async function renew(current: Session): Promise<void> {
+  const { refreshToken } = current.tokens;
+  /** False once another tab has renewed or ended this sign-in. Its old token would end it for both. */
+  async function isLatest(): Promise<boolean> {
+    if (session.get() === current) await restoreSession();
+    return session.get() === current && current.tokens.refreshToken === refreshToken;
+  }
   try {
-    await rotateTokens(
-      current,
-      await callApi(refreshTokens, { body: { refreshToken: current.tokens.refreshToken } }),
-    );
+    if (!(await isLatest())) return;
+    const tokens = await callApi(refreshTokens, { body: { refreshToken } });
+    if (await isLatest()) await rotateTokens(current, tokens);
   } catch (error) {
     // Only the server's own refusal ends the sign-in; a timeout or 5xx keeps it.
     const isRefused = error instanceof ApiFailure && error.problem.code === 'unauthorized';
-    if (isRefused && session.get() === current) await endSession();
+    if (isRefused && (await isLatest())) await endSession();
     throw error;
   } finally {
     renewals.delete(current);

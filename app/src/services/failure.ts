@@ -18,9 +18,10 @@ export class ApiFailure extends Error {
   }
 }
 
-export function failureFrom({ response, message }: AxiosError): ApiFailure {
+export function failureFrom({ response, message, code }: AxiosError): ApiFailure {
   const error = errorReplySchema.safeParse(response?.data).data?.error;
-  const fallback = { code: response ? 'unavailable' : 'unreachable', message };
+  const silence = code === 'ETIMEDOUT' ? 'timed_out' : 'unreachable';
+  const fallback = { code: response ? 'unavailable' : silence, message };
   return new ApiFailure(response?.status ?? 0, error ?? fallback, error?.fieldProblems);
 }
 

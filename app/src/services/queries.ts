@@ -1,6 +1,15 @@
-import type { Endpoint, InputArgs, InputOf, Page, ReplyOf } from '@receptionist/contract';
+import {
+  type Endpoint,
+  type InputArgs,
+  type InputOf,
+  mediaLinkSchema,
+  MINUTE_MS,
+  type Page,
+  type ReplyOf,
+} from '@receptionist/contract';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { callApi, type CallOptions } from './api';
+import { mergePages } from './pages';
 
 export type PagedEndpoint = Endpoint & { reply: { _output: Page<{ id: string }> } };
 
@@ -12,12 +21,21 @@ function fetchFrom<E extends Endpoint>(
   return callApi(endpoint, ...([input, { signal }] as unknown as InputArgs<E, CallOptions>));
 }
 
+function lifeOf({ reply, staleOn }: Endpoint, input?: { query?: unknown }) {
+  const isSearch = Boolean((input?.query as { q?: string } | undefined)?.q);
+  const isFleeting = isSearch || reply === mediaLinkSchema;
+  return { meta: { staleOn, isFleeting }, gcTime: isFleeting ? MINUTE_MS : Infinity };
+}
+
+// Without `pages`, a refresh asks for every loaded page again, one after another.
+const REFRESH_FIRST_PAGE = { pages: 1, structuralSharing: mergePages };
+
 /** The cache entry for a GET. Its key starts with the endpoint's path. */
 export function apiQuery<E extends Endpoint>(endpoint: E, input?: InputOf<E>) {
   return queryOptions({
     queryKey: [endpoint.path, 'one', input ?? {}],
     queryFn: ({ signal }) => fetchFrom(endpoint, input ?? {}, signal),
-    meta: { staleOn: endpoint.staleOn },
+    ...lifeOf(endpoint, input),
   });
 }
 
@@ -34,6 +52,7 @@ export function apiPages<E extends PagedEndpoint>(endpoint: E, input?: InputOf<E
       ),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
-    meta: { staleOn: endpoint.staleOn },
+    ...REFRESH_FIRST_PAGE,
+    ...lifeOf(endpoint, input),
   });
 }

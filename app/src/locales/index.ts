@@ -9,6 +9,7 @@ import { type Language, languageSchema } from '@receptionist/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { formatMoney } from '../utils/money';
 import { de } from './de';
 import { en } from './en';
 
@@ -35,3 +36,5 @@ void i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, de: { translation: de } },
   interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter?.add('money', (cents, language = 'en') => formatMoney(cents, language));

@@ -1,4 +1,7 @@
+import { Readable } from 'node:stream';
 import {
+  eraseCaller,
+  exportCalls,
   getCall,
   getDashboard,
   getRecording,
@@ -14,6 +17,8 @@ import { route } from '../platform/http/route';
 import { checkFileSize } from '../platform/media';
 import { mediaLink } from '../platform/mediaLinks';
 import { readDashboard } from './dashboard';
+import { eraseCallerData } from './eraseCaller';
+import { callsAsCsv } from './exportCsv';
 import { pageOfCalls, readCall, readTranscript } from './readCalls';
 import { recordCheckedCall } from './recordCall';
 import { recordingRemoval, saveRecording } from './recordings/saveRecording';
@@ -35,6 +40,13 @@ export const calls: Area = {
       { takes: 'stream' },
     ),
     route(listCalls, ({ scope, query }) => pageOfCalls(scope, query)),
+    route(exportCalls, async ({ scope, member, query, reply }) => {
+      const csv = callsAsCsv(scope, query, member.language ?? scope.business.language);
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="calls.csv"')
+        .send(Readable.from(csv, { objectMode: false }));
+    }),
     route(getCall, ({ scope, params }) => readCall(scope, params.id)),
     route(getTranscript, async ({ scope, params }) => ({
       items: await readTranscript(scope, params.id),
@@ -45,5 +57,6 @@ export const calls: Area = {
       return mediaLink(scope.services, recordingKey);
     }),
     route(getDashboard, ({ scope, query }) => readDashboard(scope, query.days)),
+    route(eraseCaller, ({ scope, body }) => eraseCallerData(scope, body.number)),
   ],
 };

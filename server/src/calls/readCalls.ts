@@ -9,8 +9,10 @@ import {
   startOfDay,
   type TranscriptTurn,
 } from '@receptionist/contract';
+import type { Expression, SqlBool } from 'kysely';
 import { newestFirst, readCursor } from '../platform/database/paging';
 import type { Reader } from '../platform/scope';
+import { searchCondition } from './search';
 
 function listedCalls({ db }: Reader) {
   return db
@@ -34,11 +36,15 @@ function listedCalls({ db }: Reader) {
     .$narrowType<{ startedAt: number; durationSec: number; outcome: Outcome }>();
 }
 
-export function toCall(row: Omit<Call, 'startedAt'> & { startedAt: number }): Call {
+function toCall(row: Omit<Call, 'startedAt'> & { startedAt: number }): Call {
   return { ...row, startedAt: isoInstant(row.startedAt) };
 }
 
-export async function filteredCalls(reader: Reader, filters: CallFilters & Partial<PageQuery>) {
+export function filteredCalls(
+  reader: Reader,
+  filters: CallFilters & PageQuery,
+  search?: Expression<SqlBool>,
+) {
   const { outcome, caller, from, to, cursor } = filters;
   const { timeZone } = reader.business;
   let query = listedCalls(reader);
@@ -51,7 +57,7 @@ export async function filteredCalls(reader: Reader, filters: CallFilters & Parti
     const isCursorTighter = cursor && readCursor(cursor).position < end;
     if (!isCursorTighter) query = query.where('startedAt', '<', end);
   }
-  return { query };
+  return search ? query.where(search) : query;
 }
 
 export const CALL_ORDER = { table: 'calls', column: 'startedAt' } as const;
@@ -60,7 +66,7 @@ export async function pageOfCalls(
   reader: Reader,
   filters: CallFilters & PageQuery,
 ): Promise<Page<Call>> {
-  const { query } = await filteredCalls(reader, filters);
+  const query = filteredCalls(reader, filters, await searchCondition(reader, filters.q));
   return newestFirst(query, CALL_ORDER, filters, toCall);
 }
 

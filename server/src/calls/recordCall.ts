@@ -17,6 +17,7 @@ import {
 } from './callChanges';
 import { addToDays, dayDifferences } from './dayTotals';
 import { isListed } from './mergeReport';
+import { indexCalls } from './search';
 
 async function saveCalls({ db }: Writer, changes: CallChange[]): Promise<void> {
   const created = changes.filter(({ isNew }) => isNew).map(({ after }) => after);
@@ -47,6 +48,7 @@ export async function applyChanges(writer: Writer, planned: CallChange[]): Promi
   await saveCalls(writer, changes);
   await addToDays(writer, dayDifferences(changes));
   await syncMessages(writer, changes);
+  await indexCalls(writer, changes);
   return changes;
 }
 

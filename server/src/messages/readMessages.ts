@@ -5,6 +5,7 @@ import {
   type ParsedInputOf,
   type ReplyOf,
 } from '@receptionist/contract';
+import { searchCondition } from '../calls/search';
 import { newestFirst } from '../platform/database/paging';
 import type { Reader } from '../platform/scope';
 import { readCounts } from './counts';
@@ -38,11 +39,13 @@ export async function readMessage(reader: Reader, id: string): Promise<Message> 
 
 export async function pageOfMessages(
   reader: Reader,
-  { filter, ...page }: ParsedInputOf<typeof listMessages>['query'],
+  { filter, q, ...page }: ParsedInputOf<typeof listMessages>['query'],
 ): Promise<ReplyOf<typeof listMessages>> {
   // Read first, so that `lastReceivedAt` never covers a message that is missing from the page.
   const { unread, todo, lastReceivedAt } = await readCounts(reader);
+  const search = await searchCondition(reader, q);
   let query = allMessages(reader);
+  if (search) query = query.where(search);
   if (filter) query = query.where(FILTERS[filter].column, '=', FILTERS[filter].value);
   return {
     ...(await newestFirst(query, { table: 'messages', column: 'createdAt' }, page, toMessage)),

@@ -1,4 +1,5 @@
 import type { ColumnDataType, Expression, Kysely } from 'kysely';
+import type { CallIndex } from './callIndex/types';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
@@ -10,6 +11,7 @@ export interface Engine {
   jsonType: ColumnDataType | Expression<unknown>;
   /** Whether a transaction must lock the rows it will change. SQLite has one writer at a time. */
   locksRows: boolean;
+  callIndex: CallIndex;
   /** Sends a short text to every server on this database, this one included. */
   broadcast(text: string): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { tsvectorIndex } from './callIndex/tsvector';
 import type { BroadcastListener, Database } from './engine';
 import type { Tables } from './tables';
 
@@ -53,6 +54,7 @@ export async function openPostgres(url: string, listener: BroadcastListener): Pr
       name: 'postgres',
       jsonType: 'json',
       locksRows: true,
+      callIndex: tsvectorIndex,
       async broadcast(text) {
         await pool.query('select pg_notify($1, $2)', [CHANNEL, text]);
       },

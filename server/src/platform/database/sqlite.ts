@@ -11,6 +11,7 @@ import {
   SqliteDriver,
   type SqliteStatement,
 } from 'kysely';
+import { fts5Index } from './callIndex/fts5';
 import type { BroadcastListener, Database } from './engine';
 import type { Tables } from './tables';
 
@@ -100,6 +101,7 @@ export function openSqlite(file: string, listener: BroadcastListener): Database 
       name: 'sqlite',
       jsonType: sql.raw(JSON_TYPE),
       locksRows: false,
+      callIndex: fts5Index,
       broadcast: async (text) => listener.receive(text),
     },
     close: () => db.destroy(),

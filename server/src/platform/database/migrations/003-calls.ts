@@ -72,4 +72,6 @@ export const calls: MigrationStep = async (db, engine) => {
     .addColumn('lastReceivedAt', 'bigint', required)
     .addPrimaryKeyConstraint('messageCounts_key', ['businessId'])
     .execute();
+
+  await engine.callIndex.create(db);
 };

@@ -6,6 +6,7 @@ import {
   problem,
   regionOfNumber,
 } from '@receptionist/contract';
+import { startSubscription } from '../billing/lifecycle';
 import type { Db } from '../platform/database/engine';
 import type { BusinessRow } from '../platform/database/tables';
 import { conflict } from '../platform/errors';
@@ -42,6 +43,7 @@ export async function onboard(
       .returning('id')
       .executeTakeFirst();
     if (!joined) throw conflict(problem('already_member', 'You already belong to a business.'));
+    await startSubscription(writer);
     return toBusiness(writer.business);
   });
 }

@@ -28,10 +28,17 @@ export const inLowerCase = (value: unknown): unknown =>
 export const numberAsText = (value: unknown): unknown =>
   typeof value === 'number' ? String(value) : value;
 
-export const MOST_CALL_SECONDS = 24 * 60 * 60;
+const MOST_CALL_SECONDS = 24 * 60 * 60;
+const tooLong = problem(
+  'invalid',
+  `The limit for a call is 24 hours (${MOST_CALL_SECONDS} seconds).`,
+);
 
 export const secondsPart = part(
-  z.number({ error: 'Use a number of seconds, such as 67 or 66.4.' }).min(0).max(MOST_CALL_SECONDS),
+  z
+    .number({ error: 'Use a number of seconds, such as 67 or 66.4.' })
+    .min(0)
+    .refine((seconds) => seconds <= MOST_CALL_SECONDS, asIssue(tooLong)),
   (value) =>
     typeof value === 'string' && /^[+-]?\d*\.?\d+$/.test(value.trim()) ? Number(value) : value,
 );

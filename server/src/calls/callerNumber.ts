@@ -10,6 +10,7 @@ const WITHHELD = [
   'withheld',
 ];
 const KEYPAD = '22233344455566677778889999';
+const SHORTEST_INTERNATIONAL = 11;
 const LONGEST_ADDRESS = 500;
 
 // Some carriers spell the word on the keypad, and some then add the North American country code.
@@ -46,6 +47,8 @@ export function readLineNumber(line: string, region: string | null): string | nu
   // A carrier knows new ranges before the library does, so with a country code the length is enough.
   if (dialled.startsWith('+')) return asGiven?.isPossible() ? asGiven.number : null;
   if (asGiven?.isValid()) return asGiven.number;
+  // Fewer digits are a local number or an extension, whose start only looks like a country code.
+  if (digits.length < SHORTEST_INTERNATIONAL) return null;
   const international = read(`+${dialled.replace(/^00/, '')}`);
   return international?.isValid() ? international.number : null;
 }

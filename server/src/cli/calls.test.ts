@@ -1,0 +1,122 @@
+import { spawnSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { getDashboard, listCalls, listMessages } from '@receptionist/contract';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { openBusiness } from '../../../testing/apiClient';
+import { freshDatabase } from '../../../testing/database';
+import { launchServer } from '../../../testing/launchServer';
+
+const folder = mkdtempSync(join(tmpdir(), 'receptionist-'));
+let database, server;
+beforeAll(async () => {
+  database = await freshDatabase();
+  server = await launchServer({ ...database.settings, DATA_DIR: folder });
+});
+afterAll(async () => {
+  await server.stop();
+  await database.drop();
+  rmSync(folder, { recursive: true });
+});
+
+function run(...args: string[]) {
+  return spawnSync(process.execPath, ['bin/ai-receptionist.js', ...args], {
+    env: server.env,
+    encoding: 'utf8',
+  });
+}
+
+function importInto(businessId: string, content: string | Buffer) {
+  const file = join(folder, 'calls.jsonl');
+  writeFileSync(file, content);
+  return run('import', '--business', businessId, file);
+}
+
+const startedAt = new Date(Date.now() - 60_000).toISOString();
+const line = (externalId, more = {}) =>
+  JSON.stringify({ externalId, startedAt, durationSec: 61, ...more });
+
+test('a file saved on Windows goes in whole, and a second run adds nothing', async () => {
+  const owner = await openBusiness(server.url);
+  const lines = [
+    line('a', { callerName: 'José' }),
+    '',
+    '  ',
+    line(2),
+    '{"externalId":"a","message":"Hello"}',
+  ];
+  const content = `\uFEFF${lines.join('\r\n')}`;
+  expect(importInto(owner.business.id, content)).toMatchObject({
+    status: 0,
+    stdout: 'Imported 3 lines. Added 2 calls, 4 minutes, 1 message.\n',
+  });
+  expect(importInto(owner.business.id, content).stdout).toBe(
+    'Imported 3 lines. Added 0 calls, 0 minutes, 0 messages.\n',
+  );
+  expect(await owner.call(getDashboard)).toMatchObject({ totalCalls: 2, minutes: 4 });
+  expect(await owner.call(listMessages)).toMatchObject({
+    items: [{ callerName: 'José' }],
+    unreadCount: 1,
+  });
+});
+
+test('each bad line is named with its cause, and the good ones are kept', async () => {
+  const owner = await openBusiness(server.url);
+  const { status, stdout, stderr } = importInto(
+    owner.business.id,
+    Buffer.from(
+      [
+        line('first'),
+        '{"externalId": ',
+        line(undefined),
+        line('negative', { durationSec: -1 }),
+        line('long', { summary: 'x'.repeat(2_100_000) }),
+        line('latin', { callerName: 'José' }),
+        '[]',
+        line('unfinished', { durationSec: null }),
+        line('last'),
+      ].join('\n'),
+      'latin1',
+    ),
+  );
+  expect(status).toBe(1);
+  expect(stderr.match(/^Line .*/gm)).toEqual(
+    [
+      /2: .*not valid JSON/,
+      /3: externalId.*required/,
+      /4: durationSec.*at least 0/,
+      /5: .*2 MB/,
+      /6: .*UTF-8/,
+      /7: .*JSON object/,
+    ].map((cause) => expect.stringMatching(cause)),
+  );
+  expect(stdout).toMatch(/Added 2 calls.*not listed.*1 call, such as unfinished/s);
+  expect((await owner.call(listCalls)).items).toHaveLength(2);
+});
+
+test('a missing file or business is one line and a failure', async () => {
+  expect(importInto(randomUUID(), line('a'))).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^There is no business.*\n$/),
+  });
+  expect(run('import', '--business', randomUUID(), join(folder, 'absent'))).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^ENOENT.*absent.*\n$/),
+  });
+});
+
+test('erase-caller says what it erased', async () => {
+  const owner = await openBusiness(server.url);
+  await owner.report({ message: 'Hello' });
+  const erase = () => run('erase-caller', '--business', owner.business.id, '(415) 555-0132').stdout;
+  expect(erase()).toContain('from 1 call, with 1 message and 0 recordings');
+  expect(erase()).toContain('no call from that number');
+});
+
+test('an import needs no running server', async () => {
+  const { business } = await openBusiness(server.url);
+  await server.stop();
+  expect(importInto(business.id, line('a')).stdout).toContain('Added 1 call, 2 minutes');
+});

@@ -8,6 +8,7 @@ import { syncMessages } from '../messages/syncMessages';
 import { announceCall } from '../notifications/announceCall';
 import { invalidFields } from '../platform/errors';
 import type { Scope, Writer } from '../platform/scope';
+import { recordUsageOfMany } from '../usage/recordUsage';
 import {
   CALL_COLUMNS,
   type CallChange,
@@ -18,6 +19,11 @@ import {
 import { addToDays, dayDifferences } from './dayTotals';
 import { isListed } from './mergeReport';
 import { indexCalls } from './search';
+
+export interface RecordOptions {
+  /** Notifies no one. */
+  quiet?: boolean;
+}
 
 async function saveCalls({ db }: Writer, changes: CallChange[]): Promise<void> {
   const created = changes.filter(({ isNew }) => isNew).map(({ after }) => after);
@@ -42,9 +48,32 @@ async function saveCalls({ db }: Writer, changes: CallChange[]): Promise<void> {
     .execute();
 }
 
+/** Counts the minutes that are new or have moved, and notes on each call how many of them are free. */
+async function countMinutes(
+  writer: Writer,
+  changes: CallChange[],
+  options: RecordOptions,
+): Promise<void> {
+  const moved = changes.flatMap(({ before, after }) =>
+    isListed(after) &&
+    (!before.listed ||
+      before.startedAt !== after.startedAt ||
+      before.billedMinutes !== after.billedMinutes)
+      ? [{ before: isListed(before) ? before : null, after }]
+      : [],
+  );
+  const notBilled = await recordUsageOfMany(writer, moved, options);
+  moved.forEach(({ after }, index) => (after.notBilledMinutes = notBilled[index]!));
+}
+
 /** Writes the calls and all that is derived from them. Gives the changes that were not repeats. */
-export async function applyChanges(writer: Writer, planned: CallChange[]): Promise<CallChange[]> {
+export async function applyChanges(
+  writer: Writer,
+  planned: CallChange[],
+  options: RecordOptions = {},
+): Promise<CallChange[]> {
   const changes = planned.filter(changesAnything);
+  await countMinutes(writer, changes, options);
   await saveCalls(writer, changes);
   await addToDays(writer, dayDifferences(changes));
   await syncMessages(writer, changes);
@@ -69,11 +98,6 @@ async function announce(
   });
 }
 
-export interface RecordOptions {
-  /** Notifies no one. */
-  quiet?: boolean;
-}
-
 export function recordCheckedCall(
   scope: Scope,
   report: ImportedReport,
@@ -81,7 +105,8 @@ export function recordCheckedCall(
 ): Promise<{ id: string }> {
   return scope.write(async (writer) => {
     const planned = await planChanges(writer, [report]);
-    for (const change of await applyChanges(writer, planned)) await announce(writer, change, quiet);
+    for (const change of await applyChanges(writer, planned, { quiet }))
+      await announce(writer, change, quiet);
     return { id: planned[0]!.after.id };
   });
 }

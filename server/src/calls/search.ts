@@ -61,8 +61,15 @@ function termQuery(reader: Reader, typed: string): TermQuery {
   const words = foldedWords(typed.replace(/(\+\d{1,3}) ?\(0\)/, '$1 '));
   const runs = words.join(' ').match(/\d+(?: \d+)*(?!\S)|\S+/g) ?? [];
   return [...new Set(runs)].map((run) => {
-    const asWords = run.split(' ').map(word);
-    return /^[\d ]+$/.test(run) ? [[digits(run.replaceAll(' ', ''))], asWords] : [asWords];
+    const groups = run.split(' ');
+    const asWords = groups.map(word);
+    if (!/^[\d ]+$/.test(run)) return [asWords];
+    // In "flat 12 555 0132" the number starts only at the second group.
+    const numberFrom = (start: number) => [
+      ...asWords.slice(0, start),
+      digits(groups.slice(start).join('')),
+    ];
+    return groups.length > 1 ? [asWords, numberFrom(0), numberFrom(1)] : [asWords, numberFrom(0)];
   });
 }
 

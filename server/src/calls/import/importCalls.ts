@@ -58,7 +58,7 @@ async function storeBatch(
 ): Promise<void> {
   const { planned, applied } = await scope.write(async (writer) => {
     const changes = await planChanges(writer, reports);
-    return { planned: changes, applied: await applyChanges(writer, changes) };
+    return { planned: changes, applied: await applyChanges(writer, changes, { quiet: true }) };
   });
   tally.lines += reports.length;
   for (const { after } of planned)

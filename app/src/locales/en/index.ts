@@ -4,6 +4,7 @@ import booking from './booking.json';
 import calls from './calls.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
+import help from './help.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
 import settings from './settings.json';
@@ -20,6 +21,7 @@ export const en = {
   ...settings,
   ...tickets,
   ...booking,
+  ...help,
   problems: {
     ...common.problems,
     ...accounts.problems,
@@ -31,5 +33,6 @@ export const en = {
     ...settings.problems,
     ...tickets.problems,
     ...booking.problems,
+    ...help.problems,
   },
 };

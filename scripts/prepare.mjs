@@ -55,7 +55,7 @@ async function buildServer() {
     packages: 'external',
     alias: { '@receptionist/contract': './contract/src/index.ts' },
   });
-  if (existsSync('server/assets')) cpSync('server/assets', 'dist/assets', { recursive: true });
+  cpSync('server/assets', 'dist/assets', { recursive: true });
 }
 
 function buildWebApp() {
@@ -69,7 +69,11 @@ if (!process.env.RECEPTIONIST_INSTALLING) {
   const shared = ['package.json', 'package-lock.json', 'contract/src', 'scripts/prepare.mjs'];
   await whenChanged('node_modules/.installed', ['package-lock.json'], install);
   if (only !== 'web')
-    await whenChanged('dist/.server-built', [...shared, 'server/src'], buildServer);
+    await whenChanged(
+      'dist/.server-built',
+      [...shared, 'server/src', 'server/assets'],
+      buildServer,
+    );
   if (only !== 'server') {
     const app = ['src', 'assets', 'public', 'index.tsx', 'app.json'].map((name) => `app/${name}`);
     await whenChanged('dist/.web-built', [...shared, ...app], buildWebApp);

@@ -61,6 +61,11 @@ async function buildServer() {
 function buildWebApp() {
   console.error('Building the web app. This takes up to a minute…');
   run('npx expo export --platform web --output-dir ../dist/web', { cwd: 'app' });
+  // The billing portal needs the app's typeface at addresses that do not change with each build.
+  for (const weight of ['200ExtraLight', '400Regular', '500Medium']) {
+    const file = `Inter_${weight}.ttf`;
+    cpSync(`node_modules/@expo-google-fonts/inter/${weight}/${file}`, `dist/web/fonts/${file}`);
+  }
 }
 
 if (!process.env.RECEPTIONIST_INSTALLING) {

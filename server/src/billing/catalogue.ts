@@ -35,7 +35,7 @@ function loadCatalogue({ environment }: Config): Catalogue {
 }
 
 /** The operator's catalogue, read once when the server starts. */
-export function catalogueOf({ config }: Services): Catalogue {
+export function catalogueOf({ config }: Pick<Services, 'config'>): Catalogue {
   const catalogue = loaded.get(config) ?? loadCatalogue(config);
   loaded.set(config, catalogue);
   return catalogue;

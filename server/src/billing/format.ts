@@ -1,8 +1,7 @@
 import { CURRENCY, type Language, plainDate } from '@receptionist/contract';
 
 export function formatMoney(language: Language, cents: number): string {
-  const style = { style: 'currency', currency: CURRENCY, currencyDisplay: 'narrowSymbol' } as const;
-  return (cents / 100).toLocaleString(language, style);
+  return (cents / 100).toLocaleString(language, { style: 'currency', currency: CURRENCY });
 }
 
 export function formatCount(language: Language, count: number): string {
@@ -10,7 +9,12 @@ export function formatCount(language: Language, count: number): string {
 }
 
 export function formatDate(language: Language, date: string): string {
-  return plainDate(date)
-    .toDate()
-    .toLocaleDateString(language, { dateStyle: 'long', timeZone: 'UTC' });
+  return new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone: 'UTC' }).format(
+    plainDate(date).valueOf(),
+  );
+}
+
+export function formatDateRange(language: Language, first: string, last: string): string {
+  const format = new Intl.DateTimeFormat(language, { dateStyle: 'medium', timeZone: 'UTC' });
+  return format.formatRange(plainDate(first).valueOf(), plainDate(last).valueOf());
 }

@@ -29,12 +29,14 @@ import { catalogueOf } from './catalogue';
 import { findInvoice, readInvoices } from './invoices';
 import { dueDateJob } from './issueInvoice';
 import { readLog } from './log';
+import { portalRoutes } from './portal/routes';
 import { changeSubscription, consult, limitOverage, readSubscription } from './subscription';
 
 export const billing: Area = {
   checkSettings: catalogueOf,
   jobs: [renewalJob, dueDateJob],
   routes: [
+    ...portalRoutes,
     route(getSubscription, ({ scope }) => readSubscription(scope)),
     route(getOffers, ({ scope }) => consult(scope, offersOf)),
     route(getEstimate, ({ scope }) => consult(scope, outlookOf)),

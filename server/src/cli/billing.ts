@@ -1,3 +1,147 @@
-import type { Command } from 'commander';
+import {
+  type BackOfficeInvoice,
+  creditBusiness,
+  listAllInvoices,
+  markInvoicePaid,
+} from '@receptionist/contract';
+import { type Command, InvalidArgumentError } from 'commander';
+import { catalogueOf } from '../billing/catalogue';
+import { formatMoney } from '../billing/format';
+import { loadConfig } from '../platform/config';
+import { SetupError } from '../platform/errors';
+import { backOffice } from './backOffice';
+import { printable, printTable } from './table';
 
-export function addBillingCommands(_program: Command): void {}
+interface ListOptions {
+  business?: string;
+  open?: boolean;
+}
+
+const dollars = (cents: number) => formatMoney('en', cents);
+
+/** A comma is refused: it marks thousands for some people and cents for others. */
+function readDollars(typed: string): number {
+  const [, whole, fraction = ''] = /^\$?(\d{1,7})(?:\.(\d{1,2}))?$/.exec(typed.trim()) ?? [];
+  if (!whole) throw new InvalidArgumentError('Give dollars such as 12 or 12.50, with no comma.');
+  return Number(whole) * 100 + Number(fraction.padEnd(2, '0'));
+}
+
+function readInvoiceNumber(typed: string): number {
+  const digits = /^#?(\d{1,9})$/.exec(typed.trim())?.[1];
+  if (!digits) throw new InvalidArgumentError("Give the invoice's number, such as 12.");
+  return Number(digits);
+}
+
+function statusOf({ overdue, status }: BackOfficeInvoice): string {
+  return overdue ? 'overdue' : status;
+}
+
+async function listInvoices({ business, open }: ListOptions): Promise<void> {
+  const invoices: BackOfficeInvoice[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await backOffice(listAllInvoices, {
+      query: { businessId: business, status: open ? 'open' : undefined, cursor, limit: 100 },
+    });
+    invoices.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  if (invoices.length === 0) return console.log('No invoices.');
+  printTable(
+    ['NUMBER', 'STATUS', 'TOTAL', 'ISSUED', 'DUE', 'BILLED TO', 'EMAIL', 'BUSINESS'],
+    invoices.map((invoice) => [
+      invoice.number,
+      statusOf(invoice),
+      dollars(invoice.totalCents),
+      invoice.issuedOn,
+      invoice.dueOn,
+      invoice.billedTo.name,
+      invoice.email,
+      invoice.businessId,
+    ]),
+  );
+}
+
+async function invoiceNumbered(number: number): Promise<BackOfficeInvoice> {
+  const [invoice] = (await backOffice(listAllInvoices, { query: { number } })).items;
+  if (!invoice) throw new SetupError(`There is no invoice ${number}.`);
+  return invoice;
+}
+
+async function showInvoice(number: number): Promise<void> {
+  const invoice = await invoiceNumbered(number);
+  const { billedTo, operator, lines } = invoice;
+  const heading = [
+    `Invoice ${number} from ${operator.name}: ${statusOf(invoice)}`,
+    `Period ${invoice.periodStart} to ${invoice.periodEnd}, issued ${invoice.issuedOn}, due ${invoice.dueOn}`,
+    billedTo.name,
+    ...billedTo.address.split('\n'),
+    billedTo.taxNumber && `Tax number ${billedTo.taxNumber}`,
+    invoice.email ?? '',
+  ];
+  console.log(`${heading.filter(Boolean).map(printable).join('\n')}\n`);
+  printTable(
+    ['KIND', 'ITEM', 'QUANTITY', 'AMOUNT'],
+    [
+      ...lines.map(({ kind, name, quantity, cents }) => [kind, name, quantity, dollars(cents)]),
+      ['total', '', '', dollars(invoice.totalCents)],
+    ],
+  );
+  console.log(`\n${operator.paymentInstructions}`);
+}
+
+async function markPaid(number: number): Promise<void> {
+  const { id, totalCents, billedTo } = await invoiceNumbered(number);
+  await backOffice(markInvoicePaid, { params: { id } });
+  console.log(`Invoice ${number} (${printable(billedTo.name)}, ${dollars(totalCents)}) is paid.`);
+}
+
+async function credit(
+  cents: number,
+  { business, note }: { business: string; note?: string },
+): Promise<void> {
+  const { estimate } = await backOffice(creditBusiness, {
+    params: { businessId: business },
+    body: { cents, note },
+  });
+  console.log(
+    `Credited ${dollars(cents)}. The next invoice stands at ${dollars(estimate.totalCents)}.`,
+  );
+}
+
+export function addBillingCommands(program: Command): void {
+  const invoices = program
+    .command('invoices')
+    .description('list invoices, show one, or mark one paid');
+  invoices
+    .command('list', { isDefault: true })
+    .description('list invoices, highest number first')
+    .option('--business <id>', "only this business's")
+    .option('--open', 'only unpaid ones')
+    .action(listInvoices);
+  invoices
+    .command('show')
+    .description('print an invoice in full')
+    .argument('<number>', "the invoice's number", readInvoiceNumber)
+    .action(showInvoice);
+  invoices
+    .command('paid')
+    .description('mark an invoice paid')
+    .argument('<number>', "the invoice's number", readInvoiceNumber)
+    .action(markPaid);
+
+  program
+    .command('credit')
+    .description("put a credit on a business's next invoice")
+    .argument('<dollars>', 'the amount, such as 12.50', readDollars)
+    .requiredOption('--business <id>', "the business's id")
+    .option('--note <text>', 'the reason, which the invoice shows')
+    .action(credit);
+
+  program
+    .command('catalogue')
+    .description('check and print the catalogue: CATALOGUE_FILE, or else the default')
+    .action(() =>
+      console.log(JSON.stringify(catalogueOf({ config: loadConfig(process.env) }), null, 2)),
+    );
+}

@@ -77,6 +77,7 @@ export const billing: MigrationStep = async (db, { jsonType }) => {
     .addColumn('digest', 'text', primaryKey)
     .addColumn('kind', 'text', required)
     .addColumn('sessionId', 'text', belongsTo('sessions.id'))
+    .addColumn('fromWeb', 'boolean', required)
     .addColumn('expiresAt', 'bigint', required)
     .execute();
   await addIndex(db, 'portalPasses', ['businessId']);

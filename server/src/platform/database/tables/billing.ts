@@ -61,6 +61,8 @@ export interface BillingTables {
     digest: string;
     kind: 'link' | 'visit';
     sessionId: string;
+    /** Whether the way back leads to the web build and not the phone app. */
+    fromWeb: boolean;
     expiresAt: number;
   };
 }

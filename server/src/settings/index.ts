@@ -4,21 +4,35 @@ import {
   deleteTransferRule,
   findBusinessByNumber,
   findTransfer,
+  getDocumentFile,
   getHours,
   goLive,
+  listBusinessDocuments,
   listBusinesses,
+  listDocuments,
   listTransferRules,
   markMobileVerified,
   pauseAnswering,
+  previewDocument,
+  removeDocument,
   reorderTransferRules,
   saveHours,
   sendMobileCode,
   updateTransferRule,
+  uploadDocument,
   verifyMobile,
 } from '@receptionist/contract';
 import type { Area } from '../platform/area';
 import { route } from '../platform/http/route';
 import { assignNumber, businessIdOfNumber, pageOfBusinesses } from './businesses';
+import { documentProcessing } from './documentProcessing';
+import {
+  addDocument,
+  deleteDocument,
+  linkToOriginal,
+  pageOfDocuments,
+  readPreview,
+} from './documents';
 import { startAnswering, stopAnswering } from './goLive';
 import { readHours, replaceHours } from './hours';
 import { checkCode, markVerified, textCode } from './mobile';
@@ -59,6 +73,10 @@ export const settings: Area = {
       items: await scope.write((writer) => reorderRules(writer, body.ids)),
     })),
 
+    route(listDocuments, ({ scope, query }) => pageOfDocuments(scope, query)),
+    route(previewDocument, ({ scope, params }) => readPreview(scope, params.id)),
+    route(getDocumentFile, ({ scope, params }) => linkToOriginal(scope, params.id)),
+
     route(findTransfer, async ({ scope, body }) => ({
       destinationE164: await transferDestination(scope, body),
     })),
@@ -71,5 +89,13 @@ export const settings: Area = {
       assignNumber(platform, scope, body.receptionistE164),
     ),
     route(markMobileVerified, ({ scope }) => scope.write(markVerified)),
+    route(listBusinessDocuments, ({ scope, query }) => pageOfDocuments(scope, query)),
+    route(
+      uploadDocument,
+      ({ scope, newId, query, request }) => addDocument(scope, newId, query, request.raw),
+      { takes: 'stream' },
+    ),
+    route(removeDocument, ({ scope, params }) => deleteDocument(scope, params.id)),
   ],
+  jobs: [documentProcessing],
 };

@@ -1,4 +1,11 @@
-import { getMe, updateBusiness } from '@receptionist/contract';
+import {
+  getUsage,
+  getDashboard,
+  getMe,
+  isTimeZone,
+  listTimeZones,
+  updateBusiness,
+} from '@receptionist/contract';
 import { expect, test } from 'vitest';
 import { testServer } from '../testing/testServer';
 
@@ -41,4 +48,25 @@ test('bad numbers are named, and nothing is saved', async () => {
     fallbackE164: expect.stringMatching(/Extensions/),
   });
   expect((await owner.call(getMe)).business).toEqual(owner.business);
+});
+
+test("a new time zone regroups the days and moves the period's end", async () => {
+  await server.travelTo('2027-04-01T16:00:00Z');
+  const owner = await server.openBusiness();
+  await server.travelTo('2027-04-10T16:00:00Z', owner);
+  await owner.report({ startedAt: '2027-04-08T22:00:00Z' });
+  await owner.call(updateBusiness, { body: { timeZone: 'Asia/Tokyo' } });
+  const { days } = await owner.call(getDashboard, { query: { days: 7 } });
+  expect(days.filter(({ calls }) => calls > 0)).toMatchObject([{ date: '2027-04-09' }]);
+  await server.travelTo('2027-04-30T15:00:00Z', owner);
+  expect((await owner.call(getUsage)).periodStart).toBe('2027-05-01');
+});
+
+test('every listed time zone can be saved, and is named in the language asked for', async () => {
+  const { items } = await (
+    await server.signUp()
+  ).call(listTimeZones, { query: { language: 'de' } });
+  expect(items.filter(({ id }) => !isTimeZone(id))).toEqual([]);
+  expect(items.length).toBeGreaterThan(350);
+  expect(items.find(({ id }) => id === 'Asia/Kolkata')).toMatchObject({ country: 'Indien' });
 });

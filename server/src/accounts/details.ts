@@ -5,6 +5,8 @@ import {
   readTypedNumber,
   type updateBusiness,
 } from '@receptionist/contract';
+import { followTimeZone } from '../billing/lifecycle';
+import { regroupDays } from '../calls/regroupDays';
 import { invalidFields } from '../platform/errors';
 import type { Writer } from '../platform/scope';
 import { toBusiness } from '../platform/toBusiness';
@@ -31,6 +33,10 @@ export async function changeDetails(writer: Writer, typed: Changes): Promise<Bus
   const changes = withReadNumbers(typed, typed.region ?? before.region);
   const isNewMobile = (changes.mobileE164 ?? before.mobileE164) !== before.mobileE164;
   await writer.updateBusiness({ ...changes, ...(isNewMobile && { mobileVerified: false }) });
+  if (writer.business.timeZone !== before.timeZone) {
+    await regroupDays(writer);
+    await followTimeZone(writer);
+  }
   writer.publish({ type: 'business', id: before.id });
   return toBusiness(writer.business);
 }

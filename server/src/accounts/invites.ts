@@ -8,6 +8,7 @@ import {
   MINUTE_MS,
   problem,
 } from '@receptionist/contract';
+import { assertSeatAvailable } from '../billing/entitlements';
 import { type AttemptLimit, countAttempt, forgiveAttempt } from '../platform/attempts';
 import { conflict, invalidFields } from '../platform/errors';
 import { findScope, type Scope, type Writer } from '../platform/scope';
@@ -72,6 +73,7 @@ async function admit(writer: Writer, inviteId: string, userId: string): Promise<
     .returning('id')
     .executeTakeFirst();
   if (!claimed) throw badCode();
+  await assertSeatAvailable(writer);
   const joined = await db
     .insertInto('members')
     .values({ id: randomUUID(), userId, role: 'staff', createdAt: Date.now() })

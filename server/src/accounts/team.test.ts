@@ -7,6 +7,7 @@ import {
   login,
   refreshTokens,
   removeMember,
+  setAddOn,
   updateMe,
 } from '@receptionist/contract';
 import { expect, test } from 'vitest';
@@ -98,4 +99,16 @@ test("neither the admin nor another business's member can be removed", async () 
   expect((await remove(owner.member.id)).data.error.code).toBe('admin_stays');
   expect((await remove((await inviteStaff(other)).member.id)).status).toBe(404);
   expect((await owner.call(listTeam)).items).toHaveLength(1);
+});
+
+test('no one joins past the seats, and the code works once there is room', async () => {
+  const owner = await server.openBusiness();
+  await inviteStaff(owner);
+  const codes = [await owner.call(createInvite), await owner.call(createInvite)];
+  const users = [await server.signUp(), await server.signUp()];
+  const replies = await Promise.all(users.map((user, at) => join(user, codes[at].code)));
+  const late = replies.findIndex(({ data }) => data.error?.code === 'no_seat');
+  expect(replies[1 - late].status).toBe(200);
+  await owner.call(setAddOn, { params: { id: 'extra_seats' }, body: { on: true } });
+  expect((await join(users[late], codes[late].code)).status).toBe(200);
 });

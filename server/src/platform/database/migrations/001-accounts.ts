@@ -31,6 +31,32 @@ export const accounts: MigrationStep = async (db) => {
   await addIndex(db, 'sessions', ['pushToken']);
 
   await db.schema
+    .createTable('identities')
+    .addColumn('provider', 'text', required)
+    .addColumn('subject', 'text', required)
+    .addColumn('userId', 'text', belongsTo('users.id'))
+    .addColumn('email', 'text')
+    .addColumn('sealedToken', 'text')
+    .addPrimaryKeyConstraint('identities_key', ['provider', 'subject'])
+    .addUniqueConstraint('identities_onePerProvider', ['userId', 'provider'])
+    .execute();
+
+  await db.schema
+    .createTable('signInFlows')
+    .addColumn('keyDigest', 'text', primaryKey)
+    .addColumn('sealed', 'text', required)
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
+  await addIndex(db, 'signInFlows', ['expiresAt']);
+
+  await db.schema
+    .createTable('passwordResets')
+    .addColumn('userId', 'text', (column) => belongsTo('users.id')(column).primaryKey())
+    .addColumn('codeDigest', 'text', (column) => required(column).unique())
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
+
+  await db.schema
     .createTable('businesses')
     .addColumn('id', 'text', primaryKey)
     .addColumn('name', 'text', required)

@@ -1,11 +1,17 @@
-import type { Business, Language, Member, PushPlatform } from '@receptionist/contract';
+import type {
+  Business,
+  Language,
+  Member,
+  PushPlatform,
+  SignInProvider,
+} from '@receptionist/contract';
 import type { Generated, Selectable } from 'kysely';
 import type { Owned } from './columns';
 
 export interface AccountTables {
   users: {
     id: string;
-    /** Both null for someone who signs in only through a provider. */
+    /** Null for someone whose provider vouches for no address. */
     email: string | null;
     passwordHash: string | null;
     name: string;
@@ -21,6 +27,18 @@ export interface AccountTables {
     pushToken: string | null;
     pushPlatform: PushPlatform | null;
   };
+  /** A Google or Apple account that signs a user in. */
+  identities: {
+    provider: SignInProvider;
+    subject: string;
+    userId: string;
+    email: string | null;
+    /** The provider's refresh token, kept only so that it can be revoked. */
+    sealedToken: string | null;
+  };
+  /** A sign-in that is on its way through the browser. */
+  signInFlows: { keyDigest: string; sealed: string; expiresAt: number };
+  passwordResets: { userId: string; codeDigest: string; expiresAt: number };
   businesses: {
     id: string;
     name: string;

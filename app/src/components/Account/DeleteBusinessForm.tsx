@@ -1,0 +1,40 @@
+import { deleteBusiness, isSameName } from '@receptionist/contract';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../contexts/Account';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useOnline } from '../../hooks/useOnline';
+import { endSession } from '../../services/session';
+import { showToast } from '../../services/toast';
+import { Button, ErrorText, FormField } from '../UI';
+
+export function DeleteBusinessForm() {
+  const { t } = useTranslation();
+  const { name } = useAccount().business;
+  const isOnline = useOnline();
+  const form = useApiForm(deleteBusiness, {
+    defaults: { name: '' },
+    onDone: () => endSession().then(() => showToast(t('deleteAccount.business.done'))),
+  });
+  const typed = useWatch({ control: form.control, name: 'name' });
+  return (
+    <>
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('businessDetails.name')}
+        hint={t('deleteAccount.business.typeName', { name })}
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <ErrorText>{form.problem}</ErrorText>
+      <Button
+        kind="destructive"
+        label={t('deleteAccount.business.action')}
+        busy={form.isSaving}
+        disabled={!isOnline || !isSameName(typed, name)}
+        onPress={form.submit}
+      />
+    </>
+  );
+}

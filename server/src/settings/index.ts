@@ -4,6 +4,7 @@ import {
   deleteTransferRule,
   findBusinessByNumber,
   findTransfer,
+  getAgentConfig,
   getDocumentFile,
   getHours,
   goLive,
@@ -24,6 +25,7 @@ import {
 } from '@receptionist/contract';
 import type { Area } from '../platform/area';
 import { route } from '../platform/http/route';
+import { readAgentConfig } from './agentConfig';
 import { assignNumber, businessIdOfNumber, pageOfBusinesses } from './businesses';
 import { documentProcessing } from './documentProcessing';
 import {
@@ -77,6 +79,7 @@ export const settings: Area = {
     route(previewDocument, ({ scope, params }) => readPreview(scope, params.id)),
     route(getDocumentFile, ({ scope, params }) => linkToOriginal(scope, params.id)),
 
+    route(getAgentConfig, ({ scope }) => readAgentConfig(scope)),
     route(findTransfer, async ({ scope, body }) => ({
       destinationE164: await transferDestination(scope, body),
     })),

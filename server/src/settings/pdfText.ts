@@ -12,7 +12,9 @@ const MEMORY_LIMIT_MEGABYTES = 512;
 // Inline, because the server ships as one bundle and a worker needs a script of its own.
 const WORKER_SCRIPT = `
   const { parentPort, workerData } = require('node:worker_threads');
-  import(workerData.library).then(async ({ extractText, getDocumentProxy }) => {
+  import(workerData.library).then(async ({ extractText, getDocumentProxy, getResolvedPDFJS }) => {
+    // Loaded first, so that a fault in the library is not blamed on the file.
+    await getResolvedPDFJS();
     try {
       const pdf = await getDocumentProxy(workerData.bytes, { verbosity: 0 });
       parentPort.postMessage({ text: (await extractText(pdf)).text.join('\\n\\n') });
@@ -24,6 +26,7 @@ const WORKER_SCRIPT = `
 
 /** Reads in a thread of its own, since a PDF can take minutes of processor time. */
 export async function readPdfText(bytes: Uint8Array): Promise<Extracted> {
+  // unpdf is held at 1.6.2: from 1.9 on it fails to load on Node 20.
   const library = pathToFileURL(createRequire(import.meta.url).resolve('unpdf')).href;
   const worker = new Worker(WORKER_SCRIPT, {
     eval: true,

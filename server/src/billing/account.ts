@@ -2,8 +2,10 @@ import {
   type BillingDetails,
   type BillingState,
   includedMinutes,
+  localDate,
   renew,
   type Terms,
+  trialEndAfter,
 } from '@receptionist/contract';
 import type { PeriodRow } from '../platform/database/tables/billing';
 import type { Job } from '../platform/jobs';
@@ -18,6 +20,7 @@ export interface Account {
   terms: Terms;
   details: BillingDetails;
   firstTimeZone: string;
+  wentLive: boolean;
   period: PeriodRow;
 }
 
@@ -26,13 +29,13 @@ export function stateOf({ terms, period }: Account): BillingState {
 }
 
 async function loadAccount({ db }: Reader): Promise<Account> {
-  const { terms, details, firstTimeZone, ...period } = await db
+  const { terms, details, firstTimeZone, wentLive, ...period } = await db
     .selectFrom('subscriptions')
     .innerJoin('usagePeriods', 'usagePeriods.id', 'subscriptions.periodId')
-    .select(['terms', 'details', 'firstTimeZone'])
+    .select(['terms', 'details', 'firstTimeZone', 'wentLive'])
     .selectAll('usagePeriods')
     .executeTakeFirstOrThrow();
-  return { terms, details, firstTimeZone, period };
+  return { terms, details, firstTimeZone, wentLive, period };
 }
 
 /** Closes a period on time even if nobody is looking. Finding it closed already is fine. */
@@ -91,8 +94,20 @@ export async function beginPeriod(
   return period;
 }
 
-async function closeEndedPeriods(writer: Writer): Promise<Account> {
-  let account = await loadAccount(writer);
+/** Fixes the trial's end, once, so that a later change of zone does not move it. */
+async function noteGoingLive(writer: Writer, account: Account): Promise<Account> {
+  const { firstLiveAt, timeZone } = writer.business;
+  if (account.wentLive || firstLiveAt === null) return account;
+  await writer.db.updateTable('subscriptions').set({ wentLive: true }).execute();
+  // A call dated after that moment was free when it was reported, and no longer is.
+  await recount(writer, account.period);
+  const state = stateOf(account);
+  const trialEndsOn = state.trial ? trialEndAfter(state, localDate(firstLiveAt, timeZone)) : null;
+  return saveTerms(writer, { ...account, wentLive: true }, { ...state, trialEndsOn });
+}
+
+async function catchUp(writer: Writer): Promise<Account> {
+  let account = await noteGoingLive(writer, await loadAccount(writer));
   const moment = { timeZone: writer.business.timeZone, catalogue: catalogueOf(writer.services) };
   while (account.period.endsAt <= Date.now()) {
     await issueInvoice(writer, stateOf(account), account.period.id, account.details);
@@ -103,9 +118,10 @@ async function closeEndedPeriods(writer: Writer): Promise<Account> {
   return account;
 }
 
-/** The account in the period that holds the present. A read takes the lock only if a period must close. */
+/** The account in the period that holds the present. A read takes the lock only if there is catching up to do. */
 export async function openAccount(scope: Scope | Writer): Promise<Account> {
-  if (!('write' in scope)) return closeEndedPeriods(scope);
+  if (!('write' in scope)) return catchUp(scope);
   const account = await loadAccount(scope);
-  return account.period.endsAt > Date.now() ? account : scope.write(closeEndedPeriods);
+  const knowsOfGoLive = account.wentLive || scope.business.firstLiveAt === null;
+  return knowsOfGoLive && account.period.endsAt > Date.now() ? account : scope.write(catchUp);
 }

@@ -1,10 +1,4 @@
-import {
-  type BillingDetails,
-  inTimeZone,
-  localDate,
-  startBilling,
-  trialEndAfter,
-} from '@receptionist/contract';
+import { type BillingDetails, inTimeZone, localDate, startBilling } from '@receptionist/contract';
 import type { Writer } from '../platform/scope';
 import { recount, updatePeriod } from '../usage/periods';
 import {
@@ -17,6 +11,8 @@ import {
 } from './account';
 import { catalogueOf } from './catalogue';
 import { issueInvoice } from './issueInvoice';
+
+// Going live needs no call from outside: `openAccount` notices `firstLiveAt` by itself.
 
 const NO_DETAILS: BillingDetails = { name: '', address: '', taxNumber: '' };
 
@@ -35,17 +31,6 @@ export async function startSubscription(writer: Writer): Promise<void> {
       firstTimeZone: timeZone,
     })
     .execute();
-}
-
-/** Fixes the trial's end. Call it after saving `firstLiveAt`; on a later go-live it changes nothing. */
-export async function startTrialCountdown(writer: Writer): Promise<void> {
-  const account = await openAccount(writer);
-  // A call dated after this moment was free when it was reported, and no longer is.
-  await recount(writer, account.period);
-  const state = stateOf(account);
-  if (!state.trial || state.trialEndsOn) return;
-  const trialEndsOn = trialEndAfter(state, localDate(Date.now(), writer.business.timeZone));
-  await saveTerms(writer, account, { ...state, trialEndsOn });
 }
 
 /** Moves the open period's end and regroups the ledger's days. Call it after saving a new time zone. */

@@ -139,13 +139,3 @@ export async function recordUsageOfMany(
     await alertAdmins(writer, account.period);
   return notBilled;
 }
-
-export async function recordUsage(
-  writer: Writer,
-  before: UsageChange['before'],
-  after: UsageChange['after'],
-  options?: UsageOptions,
-): Promise<number> {
-  const [notBilledMinutes = 0] = await recordUsageOfMany(writer, [{ before, after }], options);
-  return notBilledMinutes;
-}

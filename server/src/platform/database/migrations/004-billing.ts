@@ -5,6 +5,7 @@ import {
   type MigrationStep,
   primaryKey,
   required,
+  startsAs,
 } from './parts';
 
 export const billing: MigrationStep = async (db, { jsonType }) => {
@@ -13,6 +14,7 @@ export const billing: MigrationStep = async (db, { jsonType }) => {
     .addColumn('terms', jsonType, required)
     .addColumn('details', jsonType, required)
     .addColumn('firstTimeZone', 'text', required)
+    .addColumn('wentLive', 'boolean', startsAs(false))
     .addPrimaryKeyConstraint('subscriptions_key', ['businessId'])
     .execute();
 

@@ -7,7 +7,7 @@ import type {
   Period,
   Terms,
 } from '@receptionist/contract';
-import type { Selectable } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 import type { Json, Owned } from './columns';
 
 export interface BillingTables {
@@ -18,6 +18,8 @@ export interface BillingTables {
     details: Json<BillingDetails>;
     /** The zone at onboarding, in which the periods before the first are laid out. */
     firstTimeZone: string;
+    /** Whether billing has taken the business's `firstLiveAt` into account. */
+    wentLive: Generated<boolean>;
   };
   /** Periods never overlap, and every listed call that has started lies in one. */
   usagePeriods: Owned &

@@ -1,0 +1,48 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { defaultCatalogue } from '@receptionist/contract';
+import { expect, test } from 'vitest';
+import { TEST_KEYS } from '../../../testing/apiClient';
+import { activeInApril } from '../billing/testing/billedBusiness';
+import { testServer } from '../testing/testServer';
+
+const server = testServer();
+
+function run(...args: string[]): Promise<{ stdout: string; stderr: string; code?: number }> {
+  const env = { ...TEST_KEYS, PORT: new URL(server.url).port };
+  return promisify(execFile)(process.execPath, ['bin/ai-receptionist.js', ...args], { env }).catch(
+    (failure) => failure,
+  );
+}
+
+test('the back office lists an invoice, shows it and marks it paid', async () => {
+  const owner = await activeInApril(server, '2027-05-01T10:00:00Z');
+  const listOpen = async () =>
+    (await run('invoices', '--open', '--business', owner.business.id)).stdout;
+  expect(await listOpen()).toMatch(/^1 +open +\$39\.00 +2027-05-01 +2027-05-15 +Test Plumbing/m);
+  expect((await run('invoices', 'show', '1')).stdout).toMatch(/plan +Starter +1 +\$39\.00/);
+  expect((await run('invoices', 'paid', '1')).stdout).toContain('is paid');
+  expect(await listOpen()).toBe('No invoices.\n');
+  expect(await run('invoices', 'paid', '99')).toMatchObject({
+    code: 1,
+    stderr: 'There is no invoice 99.\n',
+  });
+});
+
+test('a credit is given in dollars, and an ambiguous amount is refused', async () => {
+  const owner = await activeInApril(server);
+  const credit = (amount: string) =>
+    run('credit', amount, '--business', owner.business.id, '--note', 'Outage');
+  expect((await credit('$12.5')).stdout).toBe(
+    'Credited $12.50. The next invoice stands at $26.50.\n',
+  );
+  expect(await credit('1,250')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('no comma'),
+  });
+  expect(await owner.total()).toBe(2650);
+});
+
+test('the catalogue prints as a file to start from', async () => {
+  expect(JSON.parse((await run('catalogue')).stdout)).toEqual(defaultCatalogue);
+});

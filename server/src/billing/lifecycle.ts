@@ -12,8 +12,6 @@ import {
 import { catalogueOf } from './catalogue';
 import { issueInvoice } from './issueInvoice';
 
-// Going live needs no call from outside: `openAccount` notices `firstLiveAt` by itself.
-
 const NO_DETAILS: BillingDetails = { name: '', address: '', taxNumber: '' };
 
 /** Opens the trial and the first period, on the day the business was created. */
@@ -31,6 +29,11 @@ export async function startSubscription(writer: Writer): Promise<void> {
       firstTimeZone: timeZone,
     })
     .execute();
+}
+
+/** Fixes the trial's end in the transaction that saves `firstLiveAt`, sparing the next read the lock. */
+export async function startTrialCountdown(writer: Writer): Promise<void> {
+  await openAccount(writer);
 }
 
 /** Moves the open period's end and regroups the ledger's days. Call it after saving a new time zone. */

@@ -84,8 +84,9 @@ test('an admin previews and changes the plan, cancels, resumes and restarts', as
   const { formOn } = await openPortal(owner);
   const upgrade = await formOn('/portal/change?kind=plan&plan=growth');
   expect(upgrade.page).toContain('+$60.00');
-  for (const _twice of [1, 2])
-    expect((await upgrade.submit()).headers.location).toBe('/portal?saved=1');
+  for (const { headers } of [await upgrade.submit(), await upgrade.submit()]) {
+    expect(headers.location).toBe('/portal?saved=1');
+  }
   for (const kind of ['cancel', 'resume', 'cancel'])
     await (await formOn(`/portal/change?kind=${kind}`)).submit();
   await owner.travelTo('2027-05-03T10:00:00Z');

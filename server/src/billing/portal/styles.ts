@@ -40,7 +40,7 @@ a:active, button:active { opacity: 0.6; }
 .button.plain { background: none; border-color: transparent; }
 .red, .button.red { background: #FFF0EF; color: #C4231A; border-color: #FFD6D3; }
 input, textarea { display: block; width: 100%; min-height: 48px; margin-top: 4px; padding: 11px 14px; border: 1px solid #8E8E93; border-radius: 12px; font: inherit; font-weight: 400; resize: vertical; }
-.error { color: #C4231A; }
+.error { color: #C4231A; margin-top: 4px; }
 @media print {
   body { background: #FFF; }
   .back, .button { display: none; }

@@ -1,1 +1,2 @@
-export {};
+export * from './booking';
+export * from './calendar';

@@ -1,4 +1,5 @@
 import { type eraseCaller, readTypedNumber, type ReplyOf } from '@receptionist/contract';
+import { eraseCallerFromBookings } from '../booking/bookings';
 import { invalidFields } from '../platform/errors';
 import type { Scope, Writer } from '../platform/scope';
 import { planChanges } from './callChanges';
@@ -55,6 +56,7 @@ async function eraseCalls(
 export function eraseCallerData(scope: Scope, typed: string): Promise<Erased> {
   const e164 = numberToErase(typed, scope.business.region);
   return scope.write(async (writer) => {
+    await eraseCallerFromBookings(writer, e164);
     const erased = { calls: 0, messages: 0, recordings: 0 };
     const calls = await writer.db
       .selectFrom('calls')

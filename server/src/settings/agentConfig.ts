@@ -1,5 +1,6 @@
 import { type AgentConfig, isOpenAt } from '@receptionist/contract';
 import type { NotNull } from 'kysely';
+import { readUsableLink } from '../booking/link';
 import { mediaLink } from '../platform/mediaLinks';
 import type { Scope } from '../platform/scope';
 import { answeringState } from '../usage/answering';
@@ -22,7 +23,7 @@ export async function readAgentConfig(scope: Scope): Promise<AgentConfig> {
     language,
     timeZone,
     hours,
-    booking: { enabled: bookingEnabled, slotMinutes },
+    booking: { enabled: bookingEnabled && Boolean(await readUsableLink(scope)), slotMinutes },
     documents: documents.map(({ textKey, ...document }) => ({
       ...document,
       textUrl: mediaLink(scope.services, textKey).url,

@@ -23,7 +23,7 @@ export function readCursor(cursor: string): PageKey {
 }
 
 /**
- * One page, highest `column` first, with the id breaking ties so that no row is repeated or missed.
+ * One page, highest `column` first by default. The id breaks ties, so no row is repeated or missed.
  * The query selects both, and the table has an index that ends in (column, id).
  */
 export async function newestFirst<
@@ -33,19 +33,21 @@ export async function newestFirst<
   Item,
 >(
   query: SelectQueryBuilder<Tables, Table, Row>,
-  order: { table: Table & string; column: keyof Row & string },
+  order: { table: Table & string; column: keyof Row & string; direction?: 'asc' },
   { cursor, limit }: PageQuery,
   toItem: (row: Row) => Item,
 ): Promise<Page<Item>> {
   const position = sql.ref(`${order.table}.${order.column}`);
   const id = sql.ref(`${order.table}.id`);
+  const direction = order.direction ?? 'desc';
+  const beyond = sql.raw(direction === 'desc' ? '<' : '>');
   const after = cursor ? readCursor(cursor) : undefined;
   const rest = after
-    ? query.where(sql<boolean>`(${position}, ${id}) < (${after.position}, ${after.id})`)
+    ? query.where(sql<boolean>`(${position}, ${id}) ${beyond} (${after.position}, ${after.id})`)
     : query;
   const rows = (await rest
-    .orderBy(position, 'desc')
-    .orderBy(id, 'desc')
+    .orderBy(position, direction)
+    .orderBy(id, direction)
     .limit(limit + 1)
     .execute()) as Row[];
   const last = rows.length > limit ? rows[limit - 1] : undefined;

@@ -49,7 +49,7 @@ export function TimeZoneChooser({ chosen, region, onChoose, onClose }: Props) {
         <Loaded query={zones} shape={[52, 52, 52, 52]}>
           {({ items }) => (
             <FlatList
-              data={searchTimeZones(items, typed, region)}
+              data={searchTimeZones(items, typed, { chosen, region })}
               keyExtractor={(zone) => zone.region + zone.id}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode={Platform.select({ native: 'on-drag' })}

@@ -1,11 +1,12 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Tables } from '../platform/database/tables';
 import type { Job } from '../platform/jobs';
 import type { Platform } from '../platform/services';
 
 const KEPT_UNTIL_THE_END: readonly string[] = ['invoices', 'jobs'] satisfies (keyof Tables)[];
-const ROWS_AT_ONCE = 200;
+const ROWS_AT_ONCE = 100;
+const PAUSE_MS = 20;
 
 /** Asks the database, so that a table added later is covered. */
 async function tablesOfBusinesses({ db }: Platform): Promise<string[]> {
@@ -25,7 +26,7 @@ async function emptyTable(
   const rowId = sql.raw(services.engine.name === 'sqlite' ? 'rowid' : 'ctid');
   const step = sql`delete from ${table} where ${rowId} in
     (select ${rowId} from ${table} where "businessId" = ${businessId} limit ${ROWS_AT_ONCE})`;
-  while ((await step.execute(db)).numAffectedRows) await nextTurn();
+  while ((await step.execute(db)).numAffectedRows) await pause(PAUSE_MS);
 }
 
 /** Removes a deleted business's files and every row but its invoices. */

@@ -4,12 +4,14 @@ import { idParams, pageOf, pageQuery, text } from '../common/fields';
 
 export const ticketCategories = ['billing', 'agent', 'technical', 'other'] as const;
 const categorySchema = z.enum(ticketCategories);
-const statusSchema = z.enum(['open', 'awaiting_customer', 'resolved']);
+export const ticketStatuses = ['open', 'awaiting_customer', 'resolved'] as const;
+const statusSchema = z.enum(ticketStatuses);
 export type TicketStatus = z.infer<typeof statusSchema>;
 
-const ticketSchema = z.object({
+export const ticketSchema = z.object({
   id: z.string(),
   businessId: z.string(),
+  /** The id of the member who opened it. */
   createdBy: z.string(),
   subject: z.string(),
   category: categorySchema,
@@ -30,14 +32,16 @@ const ticketEventSchema = z.object({
 });
 export type TicketEvent = z.infer<typeof ticketEventSchema>;
 
-const ticketWithEventsSchema = ticketSchema.extend({ events: z.array(ticketEventSchema) });
+export const ticketWithEventsSchema = ticketSchema.extend({ events: z.array(ticketEventSchema) });
 export type TicketWithEvents = z.infer<typeof ticketWithEventsSchema>;
+
+export const ticketReplyText = text(1, 5000);
 
 export const listTickets = endpoint({
   method: 'GET',
   path: '/tickets',
   access: 'member',
-  summary: "The business's tickets",
+  summary: "The business's tickets, the last updated first",
   query: pageQuery,
   reply: pageOf(ticketSchema),
   staleOn: ['ticket'],
@@ -70,7 +74,7 @@ export const replyToTicket = endpoint({
   summary: 'Reply to a ticket, which makes it open',
   creates: true,
   params: idParams,
-  body: z.object({ body: text(1, 5000) }),
+  body: z.object({ body: ticketReplyText }),
   reply: ticketWithEventsSchema,
 });
 

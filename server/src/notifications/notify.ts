@@ -3,6 +3,7 @@ import type { Language, Member, NotificationTarget } from '@receptionist/contrac
 import type { Writer } from '../platform/scope';
 import { excerpt } from './excerpt';
 import { pushDelivery } from './pushDelivery';
+import { memberSignIns } from './signIns';
 
 type Preferences = Pick<Member, 'role' | 'notifyCalls' | 'notifyMessages' | 'notifyTickets'>;
 
@@ -26,9 +27,7 @@ function wants(member: Preferences, { type, audience }: Notice): boolean {
 
 async function devicesOf({ db, services }: Writer) {
   if (!services.config.GATEWAY_URL) return [];
-  return db
-    .selectFrom('members')
-    .innerJoin('sessions', 'sessions.userId', 'members.userId')
+  return memberSignIns(db)
     .select(['members.id as memberId', 'pushToken as token', 'pushPlatform as platform'])
     .where('pushToken', 'is not', null)
     .$narrowType<{ token: string }>()

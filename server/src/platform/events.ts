@@ -17,6 +17,7 @@ export interface Subscriber {
 /** Hands the events that any server broadcasts to this server's subscribers, by business. */
 export class EventHub implements BroadcastListener {
   private readonly byBusiness = new Map<string, Set<Subscriber>>();
+  isClosed = false;
 
   subscribe(businessId: string, subscriber: Subscriber): () => void {
     const subscribers = this.byBusiness.get(businessId) ?? new Set();
@@ -36,5 +37,11 @@ export class EventHub implements BroadcastListener {
 
   interrupted(): void {
     this.byBusiness.forEach((subscribers) => subscribers.forEach((each) => each.interrupted()));
+  }
+
+  /** The server is shutting down, and would wait for ever for a stream that is left open. */
+  close(): void {
+    this.isClosed = true;
+    this.interrupted();
   }
 }

@@ -59,6 +59,7 @@ test('events go out after a commit, and never after a failure', async () => {
   const seen = [];
   server.platform.services.events.subscribe(scope.business.id, {
     receive: ({ event }) => seen.push(event.id),
+    interrupted() {},
   });
   const failing = scope.write(async (writer) => {
     writer.publish({ type: 'call', id: 'rolled back' });

@@ -1,4 +1,6 @@
 // Stands in for expo-file-system, in memory.
+import axios from 'axios';
+
 /** Every file on the phone, by its address. */
 export const files = new Map<string, Buffer>();
 
@@ -13,6 +15,13 @@ class Entry {
 }
 
 export class File extends Entry {
+  static async downloadFileAsync(url: string, target: File) {
+    target.write((await axios.get(url, { responseType: 'arraybuffer' })).data);
+    return target;
+  }
+  get modificationTime() {
+    return [...files.keys()].indexOf(this.uri);
+  }
   get exists() {
     return files.has(this.uri);
   }
@@ -26,12 +35,18 @@ export class File extends Entry {
   write(bytes: Uint8Array) {
     files.set(this.uri, Buffer.from(bytes));
   }
+  move(target: File) {
+    target.create();
+    target.write(files.get(this.uri)!);
+    this.delete();
+  }
   delete() {
     if (!files.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
   }
 }
 
 export class Directory extends Entry {
+  create() {}
   get exists() {
     return this.list().length > 0;
   }

@@ -1,4 +1,11 @@
-import type { PropsWithChildren } from 'react';
+import {
+  Children,
+  isValidElement,
+  type PropsWithChildren,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, space, TOUCH_TARGET } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
@@ -33,10 +40,22 @@ export function Chip({ label, chosen, icon, disabled, onPress }: Props) {
   );
 }
 
-/** Chips on one line that scrolls to the edges of the page. */
+/** Chips on one line that scrolls to the edges of the page, and keeps the chosen one in view. */
 export function ChipRow({ children }: PropsWithChildren) {
+  const row = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const chips = Children.toArray(children);
+  const chosen = chips.findIndex((chip) => isValidElement<Props>(chip) && chip.props.chosen);
+  const x = ((contentWidth - width) * chosen) / Math.max(chips.length - 1, 1);
+  useEffect(() => {
+    if (chosen >= 0 && width > 0) row.current?.scrollTo({ x: Math.max(x, 0) });
+  }, [chosen, width, x]);
   return (
     <ScrollView
+      ref={row}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onContentSizeChange={setContentWidth}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,61 @@
-import { TabPage } from '../../components/UI';
+import { listCalls } from '@receptionist/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CallFilterChips } from '../../components/Calls/CallFilterChips';
+import { CallRow } from '../../components/Calls/CallRow';
+import { DateFilterDialog } from '../../components/Calls/DateFilter';
+import { ExportButton } from '../../components/Calls/ExportButton';
+import { NoCalls } from '../../components/Calls/NoCalls';
+import { IconButton, PagedList, SearchField, TabPage } from '../../components/UI';
+import { useApiPages } from '../../hooks/useApiQuery';
+import { useCallFilters } from '../../hooks/useCallFilters';
+import { useMessages } from '../../hooks/useMessages';
+import type { ScreenProps } from '../routes';
 
-export function CallsScreen() {
-  return <TabPage title="UNBUILT" />;
+export function CallsScreen({ route }: ScreenProps<'Calls'>) {
+  const { t } = useTranslation();
+  const { filters, search, change, clear } = useCallFilters(route.params);
+  const pages = useApiPages(listCalls, { query: filters });
+  // The recent messages, which the app holds anyway, tell who has been called back.
+  const messages = new Map(useMessages().items?.map((message) => [message.callId, message]));
+  const [isChoosingDates, setChoosingDates] = useState(false);
+
+  const actions = (
+    <>
+      <IconButton
+        icon="calendar-outline"
+        kind={(filters.from ?? filters.to) ? 'filled' : 'outlined'}
+        label={t('calls.dates.title')}
+        onPress={() => setChoosingDates(true)}
+      />
+      <ExportButton filters={filters} disabled={!pages.items?.length} />
+    </>
+  );
+  const pinned = (
+    <>
+      <SearchField label={t('calls.search')} value={search.text} onChange={search.setText} />
+      <CallFilterChips filters={filters} onChange={change} />
+    </>
+  );
+
+  return (
+    <TabPage title={t('tabs.Calls')} actions={actions} pinned={pinned} scrolls={false}>
+      <PagedList
+        pages={pages}
+        viewKey={JSON.stringify(filters)}
+        instantOf={(call) => call.startedAt}
+        renderItem={(call) => (
+          <CallRow call={call} calledBack={messages.get(call.id)?.calledBack} />
+        )}
+        empty={<NoCalls filters={filters} onClear={clear} />}
+      />
+      {isChoosingDates && (
+        <DateFilterDialog
+          range={filters}
+          onChoose={change}
+          onClose={() => setChoosingDates(false)}
+        />
+      )}
+    </TabPage>
+  );
 }

@@ -1,5 +1,76 @@
-import { StackPage } from '../../components/UI';
+import { useNavigation } from '@react-navigation/native';
+import { getInvoice, type Invoice } from '@receptionist/contract';
+import { useTranslation } from 'react-i18next';
+import { CardHeading } from '../../components/Billing/CardHeading';
+import { InvoiceLines } from '../../components/Billing/InvoiceLines';
+import { InvoiceStatus } from '../../components/Billing/InvoiceStatus';
+import { Line } from '../../components/Billing/Line';
+import { Button, Card, Divider, Loaded, StackPage, Text } from '../../components/UI';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useFormat } from '../../hooks/useFormat';
+import { usePeriodName } from '../../hooks/usePeriodName';
+import type { ScreenProps } from '../routes';
 
-export function InvoiceScreen() {
-  return <StackPage title="UNBUILT" />;
+export function InvoiceScreen({ route }: ScreenProps<'Invoice'>) {
+  const { t } = useTranslation();
+  const query = useApiQuery(getInvoice, { params: { id: route.params.id } });
+  const number = query.data?.number;
+  const title = number ? t('invoices.number', { number }) : t('invoices.one');
+  return (
+    <StackPage grey title={title} onPull={query.refetch}>
+      <Loaded query={query} shape={[280, 52, 120]}>
+        {(invoice) => <InvoiceCards invoice={invoice} />}
+      </Loaded>
+    </StackPage>
+  );
+}
+
+function InvoiceCards({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const periodName = usePeriodName();
+  const navigation = useNavigation();
+  const { periodId, paidAt, billedTo, operator } = invoice;
+  const { name, address, taxNumber } = billedTo;
+  return (
+    <>
+      <Card>
+        <CardHeading title={periodName(invoice)}>
+          <InvoiceStatus invoice={invoice} />
+        </CardHeading>
+        <Line label={t('invoices.issued')} value={format.fullDate(invoice.issuedOn)} />
+        <Line
+          label={t(paidAt ? 'invoices.paidOn' : 'invoices.due')}
+          value={format.fullDate(paidAt ? format.dateOf(paidAt) : invoice.dueOn)}
+          color={invoice.overdue ? 'red' : 'ink'}
+        />
+        <Divider />
+        <InvoiceLines estimate={invoice} />
+        <Button
+          compact
+          kind="outlined"
+          icon="time-outline"
+          label={t('invoices.seeMinutes')}
+          onPress={() => navigation.navigate('Ledger', { periodId })}
+        />
+      </Card>
+      {invoice.status === 'open' && (
+        <Card>
+          <CardHeading title={t('invoices.howToPay')} />
+          <Text variant="detail" selectable>
+            {operator.paymentInstructions}
+          </Text>
+          <Line label={t('invoices.payTo')} value={operator.name} />
+        </Card>
+      )}
+      <Card>
+        <CardHeading title={t('invoices.billedTo')} />
+        <Text variant="detail" selectable>
+          {[name, address, taxNumber && t('invoices.taxNumber', { taxNumber })]
+            .filter(Boolean)
+            .join('\n')}
+        </Text>
+      </Card>
+    </>
+  );
 }

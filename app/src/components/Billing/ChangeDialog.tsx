@@ -1,0 +1,47 @@
+import type { BillingChange } from '@receptionist/contract';
+import { useTranslation } from 'react-i18next';
+import { type BillingWrite, useBillingWrite, useChangePreview } from '../../hooks/useBilling';
+import { useOnline } from '../../hooks/useOnline';
+import { describeFailure } from '../../services/failure';
+import { ConfirmDialog, type IconName, NoDataYet, OfflineNote } from '../UI';
+import { PriceOfChange } from './PriceOfChange';
+
+interface Props {
+  change: BillingChange;
+  write: BillingWrite;
+  icon: IconName;
+  title: string;
+  text: string;
+  /** With why it failed, if it did. */
+  onClose(failure?: string): void;
+}
+
+/** Shows a change's price, and makes the change once that is confirmed. */
+export function ChangeDialog({ change, write, onClose, ...heading }: Props) {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const writing = useBillingWrite();
+  const preview = useChangePreview(change, writing.isIdle);
+  const price = preview.isError ? undefined : preview.data;
+  return (
+    <ConfirmDialog
+      {...heading}
+      confirmLabel={t('billing.confirm')}
+      busy={writing.isPending}
+      disabled={!price || !isOnline}
+      problem={preview.error ? describeFailure(preview.error) : undefined}
+      onConfirm={() =>
+        writing.mutate(write, {
+          onSuccess: () => onClose(),
+          onError: (error) => onClose(describeFailure(error)),
+        })
+      }
+      // A change that is on its way cannot be taken back, and its result must be seen.
+      onClose={() => writing.isPending || onClose()}
+    >
+      {price && <PriceOfChange preview={price} />}
+      {preview.isLoading && <NoDataYet query={preview} shape={[168]} />}
+      <OfflineNote />
+    </ConfirmDialog>
+  );
+}

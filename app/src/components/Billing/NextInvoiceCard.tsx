@@ -1,0 +1,93 @@
+import type { Outlook } from '@receptionist/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import { useMoney } from '../../hooks/useMoney';
+import { Card, Row, Text, Touchable } from '../UI';
+import { CardHeading } from './CardHeading';
+import { InvoiceLines } from './InvoiceLines';
+
+interface Props {
+  outlook: Outlook;
+  issuedOn: string;
+}
+
+/** Both totals at a glance, and the lines of the one that is chosen. */
+export function NextInvoiceCard({ outlook, issuedOn }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [wantsForecast, setWantsForecast] = useState(false);
+  const { forecast } = outlook;
+  const showsForecast = wantsForecast && forecast !== null;
+  return (
+    <Card>
+      <CardHeading title={t('billing.next.title')}>
+        <Text variant="detail" color="secondary">
+          {format.date(issuedOn)}
+        </Text>
+      </CardHeading>
+      {forecast && (
+        <Row gap="sm" role="radiogroup" aria-label={t('billing.next.title')} style={styles.totals}>
+          <Total
+            label={t('billing.next.soFar')}
+            cents={outlook.totalCents}
+            chosen={!showsForecast}
+            onPress={() => setWantsForecast(false)}
+          />
+          <Total
+            label={t('billing.next.forecast')}
+            cents={forecast.totalCents}
+            chosen={showsForecast}
+            onPress={() => setWantsForecast(true)}
+          />
+        </Row>
+      )}
+      <InvoiceLines estimate={showsForecast ? forecast : outlook} />
+      <Text variant="caption" color="secondary">
+        {forecast
+          ? t('billing.next.forecastBasis', { count: forecast.minutes })
+          : t('billing.next.noForecast')}
+      </Text>
+    </Card>
+  );
+}
+
+interface TotalProps {
+  label: string;
+  cents: number;
+  chosen: boolean;
+  onPress(): void;
+}
+
+function Total({ label, cents, chosen, onPress }: TotalProps) {
+  const money = useMoney();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      onPress={onPress}
+      style={[styles.total, chosen && styles.chosen]}
+    >
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      <Text variant="heading" role={undefined} numberOfLines={1} adjustsFontSizeToFit>
+        {money(cents)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { alignItems: 'stretch', marginBottom: space.xs },
+  total: {
+    flex: 1,
+    padding: space.md,
+    borderRadius: radius.field,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+  },
+  chosen: { borderColor: colors.ink, backgroundColor: colors.quiet },
+});

@@ -1,0 +1,86 @@
+import {
+  MOST_CENTS,
+  type Problem,
+  problem,
+  readTypedNumber,
+  type Subscription,
+} from '@receptionist/contract';
+import { useForm } from 'react-hook-form';
+import { useAccount } from '../contexts/Account';
+import { ApiFailure, describeFailure, describeProblem } from '../services/failure';
+import { readTypedAmount } from '../utils/typedAmount';
+import { useBillingWrite, useChangePreview } from './useBilling';
+import { useFormat } from './useFormat';
+import { useMoney } from './useMoney';
+
+const FIELDS = ['cents', 'forwardTo'] as const;
+
+function readLimit(typed: string): { cents?: number; problem?: Problem } {
+  const amount = readTypedAmount(typed);
+  if ('problem' in amount) return { problem: problem(amount.problem, amount.problem) };
+  if (amount.cents <= MOST_CENTS) return amount;
+  return { problem: problem('amount_too_high', 'Too high.', { cents: MOST_CENTS }) };
+}
+
+export function useOverageLimitForm(subscription: Subscription, onSaved: () => void) {
+  const { fallbackE164, mobileE164, region } = useAccount().business;
+  const format = useFormat();
+  const money = useMoney();
+  const write = useBillingWrite();
+  const saved = subscription.overageLimitCents;
+  const form = useForm({
+    defaultValues: {
+      isOn: saved !== null,
+      cents: saved === null ? '' : money(saved),
+      forwardTo: fallbackE164 ? format.phone(fallbackE164) : '',
+    },
+  });
+  const typed = form.watch();
+  const limit = typed.isOn ? readLimit(typed.cents) : { cents: null, problem: undefined };
+  const number = typed.forwardTo.trim() ? readTypedNumber(typed.forwardTo, region) : undefined;
+
+  // Raising a limit that has been reached brings the minutes that it held back onto the invoice.
+  const preview = useChangePreview(
+    { kind: 'overage_limit', cents: limit.cents ?? null },
+    subscription.atOverageLimit && !limit.problem && !write.isPending,
+  );
+
+  function show(problems: Partial<Record<string, Problem>>): boolean {
+    for (const field of FIELDS) {
+      const cause = problems[field];
+      if (cause) form.setError(field, { message: describeProblem(cause) });
+    }
+    return FIELDS.some((field) => problems[field]);
+  }
+
+  const send = form.handleSubmit(({ isOn, forwardTo }) => {
+    if (isOn && show({ cents: limit.problem, forwardTo: number?.problem })) return;
+    write.mutate(
+      (billing) => billing.setOverageLimit(limit.cents ?? null, isOn ? forwardTo : undefined),
+      {
+        onSuccess: onSaved,
+        onError(error) {
+          if (error instanceof ApiFailure && show(error.fieldProblems)) return;
+          form.setError('root', { message: describeFailure(error) });
+        },
+      },
+    );
+  });
+
+  const { isDirty, errors } = form.formState;
+  return {
+    control: form.control,
+    isOn: typed.isOn,
+    setOn(isOn: boolean): void {
+      form.clearErrors();
+      form.setValue('isOn', isOn, { shouldDirty: true });
+    },
+    cents: limit.cents ?? undefined,
+    addedCents: limit.problem ? 0 : (preview.data?.overageChangeCents ?? 0),
+    forwardsToMobile: !number || number.e164 === mobileE164,
+    submit: () => void (write.isPending || send()),
+    isSaving: write.isPending,
+    hasUnsavedChanges: isDirty && !write.isPending && !write.isSuccess,
+    problem: errors.root?.message,
+  };
+}

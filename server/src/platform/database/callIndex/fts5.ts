@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { asJson, type CallIndex, type TermQuery, writeQuery } from './types';
 
+const RECENT_KEYS = 5000;
 const OPTIMIZE = `insert into callWords (callWords) values ('optimize')`;
 
 const SCHEMA = [
@@ -52,9 +53,15 @@ export const fts5Index: CallIndex = {
       where key in (${keysMatching(query)} limit ${limit})`.execute(db);
     return rows.map(({ callId }) => callId);
   },
-  // The plus keeps the planner from starting at the matches and sorting them all.
-  matches: (query) =>
-    sql`+(select key from callWordKeys where callId = calls.id) in (${keysMatching(query)})`,
+  // SQLite gathers each list of keys only when it first needs it, and a first page seldom needs
+  // the long one.
+  matches(query) {
+    const key = sql`(select key from callWordKeys where callId = calls.id)`;
+    const recent = sql`(select max(key) - ${RECENT_KEYS} from callWordKeys)`;
+    return sql`case when ${key} > ${recent}
+      then ${key} in (${keysMatching(query)} and rowid > cast(${recent} as integer))
+      else ${key} in (${keysMatching(query)}) end`;
+  },
   async purge(db) {
     await sql.raw(OPTIMIZE).execute(db);
   },

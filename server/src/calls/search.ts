@@ -1,6 +1,6 @@
 import { foldedWords, type ReportedTurn } from '@receptionist/contract';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { type Expression, sql, type SqlBool } from 'kysely';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { TermQuery } from '../platform/database/callIndex/types';
 import type { CallRow } from '../platform/database/tables/calls';
 import type { Reader, Writer } from '../platform/scope';

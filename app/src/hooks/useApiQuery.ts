@@ -42,7 +42,7 @@ type ItemOf<E extends Endpoint> = ReplyOf<E> extends Page<infer Item> ? Item : n
 /** The same for a paged list. `items` is undefined at first, and stays while a changed input loads. */
 export function useApiPages<E extends PagedEndpoint>(
   endpoint: E,
-  ...[input, options]: InputArgs<E, Options>
+  ...[input, options]: InputArgs<E, Options & { placeholderData?: undefined }>
 ) {
   const pages = apiPages(endpoint, input);
   useRefreshOnFocus(pages.queryKey);

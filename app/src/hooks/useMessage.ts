@@ -1,5 +1,6 @@
 import { getMessage } from '@receptionist/contract';
 import { useMemo } from 'react';
+import { ApiFailure } from '../services/failure';
 import { messageAfter } from '../services/messages/actions';
 import { knownMessages } from '../services/messages/cache';
 import { waitingActions } from '../services/messages/queue';
@@ -14,6 +15,10 @@ export function useMessage(id: string) {
     { initialData: () => knownMessages().get(id), initialDataUpdatedAt: 1 },
   );
   const actions = useStore(waitingActions);
-  const message = useMemo(() => data && actions.reduce(messageAfter, data), [actions, data]);
+  const isGone = error instanceof ApiFailure && error.status === 404;
+  const message = useMemo(
+    () => (data && !isGone ? actions.reduce(messageAfter, data) : undefined),
+    [actions, data, isGone],
+  );
   return { data: message, error, fetchStatus, refetch };
 }

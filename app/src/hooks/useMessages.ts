@@ -33,8 +33,12 @@ export function useMessageCounts() {
 
 /** Messages with the waiting actions laid over them, in the shape of `useApiPages`, and the counts. */
 export function useMessages({ filter, q }: MessageSearch = {}) {
-  const input = filter || q ? { query: { filter, q: q || undefined } } : {};
-  const { query, loadMore } = useApiPages(listMessages, input);
+  // While a list loads, the messages on this device stand in better than the previous list would.
+  const { query, loadMore } = useApiPages(
+    listMessages,
+    { query: { filter, q } },
+    { placeholderData: undefined },
+  );
   const actions = useStore(waitingActions);
   const { data, isPaused } = query;
   const items = useMemo(() => {
@@ -42,5 +46,7 @@ export function useMessages({ filter, q }: MessageSearch = {}) {
     const rows = rowsOnDevice(actions, { filter, q });
     return rows.length > 0 || (isPaused && q) ? rows : undefined;
   }, [data, actions, filter, q, isPaused]);
-  return { query, items, loadMore, ...useMessageCounts() };
+  /** The server's list cannot be had, and `items` may be missing some. */
+  const isPartial = !data && items !== undefined && !query.isFetching;
+  return { query, items, loadMore, isPartial, ...useMessageCounts() };
 }

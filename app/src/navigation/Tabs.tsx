@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/UI';
 import { colors, fonts, tones } from '../constants/theme';
+import { useFetchAhead } from '../hooks/useFetchAhead';
+import { useMessageCounts } from '../hooks/useMessages';
 import { guardedScreen } from './appearance';
 import type { TabRoutes } from './routes';
 import { CallsScreen } from './screens/CallsScreen';
@@ -22,10 +24,18 @@ const ICONS = {
   More: 'grid',
 } as const;
 const BAR_HEIGHT = 56;
+const LARGEST_BADGE = 99;
 
 export function Tabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { unreadCount } = useMessageCounts();
+  useFetchAhead();
+  const badge = {
+    tabBarBadge: unreadCount > LARGEST_BADGE ? `${LARGEST_BADGE}+` : unreadCount,
+    tabBarBadgeStyle: styles.badge,
+    tabBarAccessibilityLabel: t('tabs.unreadMessages', { count: unreadCount }),
+  };
   return (
     <Tab.Navigator
       screenLayout={guardedScreen}
@@ -49,7 +59,11 @@ export function Tabs() {
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Calls" component={CallsScreen} />
-      <Tab.Screen name="Messages" component={MessagesScreen} />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={unreadCount > 0 ? badge : {}}
+      />
       <Tab.Screen name="Tickets" component={TicketsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
@@ -57,6 +71,13 @@ export function Tabs() {
 }
 
 const styles = StyleSheet.create({
+  badge: {
+    backgroundColor: tones.red.text,
+    color: colors.onInk,
+    fontFamily: fonts.semibold,
+    fontSize: 11,
+    end: -6,
+  },
   // The item's own padding would cut "Nachrichten" short at 320 points.
   label: {
     fontFamily: fonts.medium,

@@ -21,6 +21,12 @@ function fetchFrom<E extends Endpoint>(
   return callApi(endpoint, ...([input, { signal }] as unknown as InputArgs<E, CallOptions>));
 }
 
+/** Leaves out the parts that say nothing, so that `{query: {q: undefined}}` is the plain list. */
+function keyOf(input: object = {}): object {
+  const saysSomething = (part?: object) => Object.values(part ?? {}).some((v) => v !== undefined);
+  return Object.fromEntries(Object.entries(input).filter(([, part]) => saysSomething(part)));
+}
+
 function lifeOf({ reply, staleOn }: Endpoint, input?: { query?: unknown }) {
   const isSearch = Boolean((input?.query as { q?: string } | undefined)?.q);
   const isFleeting = isSearch || reply === mediaLinkSchema;
@@ -33,7 +39,7 @@ const REFRESH_FIRST_PAGE = { pages: 1, structuralSharing: mergePages };
 /** The cache entry for a GET. Its key starts with the endpoint's path. */
 export function apiQuery<E extends Endpoint>(endpoint: E, input?: InputOf<E>) {
   return queryOptions({
-    queryKey: [endpoint.path, 'one', input ?? {}],
+    queryKey: [endpoint.path, 'one', keyOf(input)],
     queryFn: ({ signal }) => fetchFrom(endpoint, input ?? {}, signal),
     ...lifeOf(endpoint, input),
   });
@@ -43,7 +49,7 @@ export function apiQuery<E extends Endpoint>(endpoint: E, input?: InputOf<E>) {
 export function apiPages<E extends PagedEndpoint>(endpoint: E, input?: InputOf<E>) {
   const { query } = (input ?? {}) as { query?: object };
   return infiniteQueryOptions({
-    queryKey: [endpoint.path, 'pages', input ?? {}],
+    queryKey: [endpoint.path, 'pages', keyOf(input)],
     queryFn: ({ signal, pageParam }) =>
       fetchFrom(
         endpoint,

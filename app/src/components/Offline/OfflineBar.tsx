@@ -1,3 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space, tones } from '../../constants/theme';
+import { useOnline } from '../../hooks/useOnline';
+import { useWaitingActions } from '../../hooks/useWaitingActions';
+import { Icon } from '../UI/Icon';
+import { Row } from '../UI/Layout';
+import { Text } from '../UI/Text';
+
 export function OfflineBar() {
-  return null;
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const count = useWaitingActions();
+  if (isOnline) return null;
+  return (
+    <Row role="status" aria-live="polite" gap="sm" wrap style={styles.bar}>
+      <Icon name="cloud-offline-outline" size={16} color={tones.amber.text} />
+      <Text variant="caption" color="amber" strong>
+        {t('offline.title')}
+      </Text>
+      {count > 0 && (
+        <Text variant="caption" color="amber">
+          {t('offline.waiting', { count })}
+        </Text>
+      )}
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({
+  bar: {
+    justifyContent: 'center',
+    rowGap: 0,
+    paddingHorizontal: space.lg,
+    paddingVertical: 6,
+    backgroundColor: tones.amber.tint,
+  },
+});

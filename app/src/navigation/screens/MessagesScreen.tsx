@@ -1,5 +1,62 @@
-import { TabPage } from '../../components/UI';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { type MessageFilter, messageFilters } from '@receptionist/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MessageFilters } from '../../components/Messages/MessageFilters';
+import { MessageMenu } from '../../components/Messages/MessageMenu';
+import { MessageRow } from '../../components/Messages/MessageRow';
+import { NoMessages } from '../../components/Messages/NoMessages';
+import { Banner, IconButton, PagedList, SearchField, TabPage } from '../../components/UI';
+import { useMarkAllRead } from '../../hooks/useMarkAllRead';
+import { useMessages } from '../../hooks/useMessages';
+import { useSearch } from '../../hooks/useSearch';
+import type { ScreenProps, TabRoutes } from '../routes';
 
-export function MessagesScreen() {
-  return <TabPage title="UNBUILT" />;
+export function MessagesScreen({ route }: ScreenProps<'Messages'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<NavigationProp<TabRoutes, 'Messages'>>();
+  // A link can name any filter.
+  const filter = messageFilters.find((each) => each === route.params?.filter);
+  const { text, setText, q } = useSearch();
+  const messages = useMessages({ filter, q });
+  const markAllRead = useMarkAllRead();
+  const [heldId, setHeldId] = useState<string>();
+  const held = messages.items?.find(({ id }) => id === heldId);
+
+  const choose = (chosen?: MessageFilter) => navigation.setParams({ filter: chosen });
+  function showAll(): void {
+    setText('');
+    choose();
+  }
+
+  return (
+    <TabPage
+      title={t('tabs.Messages')}
+      scrolls={false}
+      actions={
+        <IconButton
+          icon="mail-open-outline"
+          label={t('messages.markAllRead')}
+          disabled={!markAllRead}
+          onPress={markAllRead}
+        />
+      }
+      pinned={
+        <>
+          <SearchField label={t('messages.search')} value={text} onChange={setText} />
+          <MessageFilters chosen={filter} onChoose={choose} />
+        </>
+      }
+    >
+      <PagedList
+        pages={messages}
+        viewKey={`${filter} ${q}`}
+        instantOf={({ createdAt }) => createdAt}
+        renderItem={(message) => <MessageRow message={message} onLongPress={setHeldId} />}
+        header={messages.isPartial ? <Banner text={t('messages.onDeviceOnly')} /> : undefined}
+        empty={<NoMessages filter={filter} q={q} onShowAll={showAll} />}
+      />
+      {held && <MessageMenu message={held} onClose={() => setHeldId(undefined)} />}
+    </TabPage>
+  );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { CallAppointments } from '../Booking/Appointments';
 import { Card, Column, Row, Text } from '../UI';
 import { CallFacts } from './CallFacts';
 import { OutcomeTag, OutcomeTile } from './OutcomeMarks';
@@ -40,6 +41,7 @@ export function CallOverview({ call }: { call: Call }) {
           {call.summary ?? t('call.noSummary')}
         </Text>
       </Card>
+      <CallAppointments callId={call.id} />
       <CallFacts call={call} />
       <Text variant="section" style={styles.transcript}>
         {t('call.transcript')}

@@ -9,8 +9,10 @@ interface Options {
   enabled?: boolean | (() => boolean);
 }
 
-/** A copy from elsewhere in the cache, to show until the server has answered. */
-interface Seed<Data> {
+interface Sources<Data> {
+  /** Reads through a service in place of the endpoint, under the endpoint's key. */
+  queryFn?: () => Promise<Data>;
+  /** A copy from elsewhere in the cache, to show until the server has answered. */
   initialData?: () => Data | undefined;
   initialDataUpdatedAt?: number;
 }
@@ -30,7 +32,7 @@ function useRefreshOnFocus(queryKey: QueryKey): void {
 /** Cached at once; refreshed on focus and by the events in the endpoint's `staleOn`. */
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
-  ...[input, options]: InputArgs<E, Options & Seed<ReplyOf<E>>>
+  ...[input, options]: InputArgs<E, Options & Sources<ReplyOf<E>>>
 ) {
   const query = apiQuery(endpoint, input);
   useRefreshOnFocus(query.queryKey);

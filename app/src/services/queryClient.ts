@@ -35,6 +35,7 @@ export const queryClient = new QueryClient({
     queries: {
       gcTime: Infinity,
       staleTime: 5000,
+      refetchOnReconnect: 'always',
       retry: (failures, error) =>
         failures < 1 &&
         error instanceof ApiFailure &&

@@ -50,7 +50,7 @@ export const listUsagePeriods = endpoint({
   access: 'member',
   summary: 'This period and earlier ones, newest first',
   query: pageQuery,
-  reply: pageOf(periodSchema),
+  reply: pageOf(periodSchema.extend({ id: z.string() })),
   staleOn,
 });
 

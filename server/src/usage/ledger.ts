@@ -5,6 +5,7 @@ import {
   isoInstant,
   type LedgerCall,
   type listLedgerCalls,
+  type listUsagePeriods,
   type Page,
   type PageQuery,
   type ParsedInputOf,
@@ -46,10 +47,16 @@ export async function readUsage(scope: Scope): Promise<Usage> {
   return { ...toUsagePeriod(account.period), forecast: forecastOf(stateOf(account), moment) };
 }
 
-export async function readPeriods(scope: Scope, page: PageQuery): Promise<Page<UsagePeriod>> {
+export async function readPeriods(
+  scope: Scope,
+  page: PageQuery,
+): Promise<ReplyOf<typeof listUsagePeriods>> {
   await openAccount(scope);
   const periods = scope.db.selectFrom('usagePeriods').selectAll();
-  return newestFirst(periods, { table: 'usagePeriods', column: 'startsAt' }, page, toUsagePeriod);
+  return newestFirst(periods, { table: 'usagePeriods', column: 'startsAt' }, page, (period) => ({
+    id: period.id,
+    ...toUsagePeriod(period),
+  }));
 }
 
 export async function readLedger(scope: Scope, id: string): Promise<ReplyOf<typeof getLedger>> {

@@ -4,12 +4,14 @@ import {
   deleteTicket,
   getSupportTicket,
   getTicket,
+  listSupportQueue,
   listTickets,
   replyToTicket,
 } from '@receptionist/contract';
 import type { Area } from '../platform/area';
 import { route } from '../platform/http/route';
 import { openTicket, pageOfTickets, removeTicket, writeAsMember } from './members';
+import { pageOfQueue } from './queue';
 import { scopeOfTicket, writeAsSupport } from './support';
 import { readTicket } from './timeline';
 
@@ -26,6 +28,7 @@ export const tickets: Area = {
     route(deleteTicket, ({ scope, member, params }) =>
       scope.write((writer) => removeTicket(writer, member, params.id)),
     ),
+    route(listSupportQueue, ({ platform, query }) => pageOfQueue(platform, query)),
     route(getSupportTicket, async ({ platform, params }) => {
       const scope = await scopeOfTicket(platform, params.id);
       return { ...(await readTicket(scope, params.id)), businessName: scope.business.name };

@@ -3,8 +3,10 @@ import {
   createTicket,
   deleteTicket,
   getTicket,
+  listSupportQueue,
   listTickets,
   replyToTicket,
+  setAddOn,
   type TicketWithEvents,
 } from '@receptionist/contract';
 import { expect, test, vi } from 'vitest';
@@ -136,4 +138,24 @@ test("support's steps notify once each, and a member's own reply does not", asyn
       { type: 'ticket', id: ticket.id, notification: { title: 'Gelöst: Greeting' } },
       { notification: { title: 'Antwort vom Support: Greeting', body: 'Und jetzt?' } },
     ]);
+});
+
+test("support's queue has priority support first, then the longest waiting", async () => {
+  const opened = [];
+  for (let count = 0; count < 4; count++) {
+    vi.setSystemTime(Date.now() + 1000);
+    opened.push(await withTicket());
+  }
+  const [first, resolved, third, favoured] = opened.map(({ ticket }) => ticket.id);
+  await opened[1]!.answer({ resolve: true });
+  const { call, operator } = opened[3]!.owner;
+  await operator.call(listSupportQueue);
+  await call(setAddOn, { params: { id: 'priority_support' }, body: { on: true } });
+  const head = await operator.call(listSupportQueue, { query: { limit: 1 } });
+  expect(head.items).toMatchObject([{ id: favoured, priority: true }]);
+  const rest = await operator.call(listSupportQueue, { query: { cursor: head.nextCursor! } });
+  const ours = rest.items
+    .map(({ id }) => id)
+    .filter((id) => [first, resolved, third, favoured].includes(id));
+  expect(ours).toEqual([first, third]);
 });

@@ -11,6 +11,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { compressWebFiles } from './compress.mjs';
 import { root, run } from './run.mjs';
 
 const NOT_SHIPPED = /\.test\.tsx?$|[\\/]testing[\\/]/;
@@ -61,6 +62,7 @@ async function buildServer() {
 function buildWebApp() {
   console.error('Building the web app. This takes up to a minute…');
   run('npx expo export --platform web --output-dir ../dist/web', { cwd: 'app' });
+  compressWebFiles('dist/web');
   // The billing portal needs the app's typeface at addresses that do not change with each build.
   for (const weight of ['200ExtraLight', '400Regular', '500Medium']) {
     const file = `Inter_${weight}.ttf`;
@@ -80,7 +82,9 @@ if (!process.env.RECEPTIONIST_INSTALLING) {
       buildServer,
     );
   if (only !== 'server') {
-    const app = ['src', 'assets', 'public', 'index.tsx', 'app.json'].map((name) => `app/${name}`);
+    const app = ['src', 'assets', 'public', 'index.tsx', 'app.json', 'metro.config.js'].map(
+      (name) => `app/${name}`,
+    );
     await whenChanged('dist/.web-built', [...shared, ...app], buildWebApp);
   }
 }

@@ -14,24 +14,26 @@ import { newestFirst, readCursor } from '../platform/database/paging';
 import type { Reader } from '../platform/scope';
 import { searchCondition } from './search';
 
+export const LISTED_COLUMNS = [
+  'id',
+  'businessId',
+  'startedAt',
+  'durationSec',
+  'billedMinutes',
+  'outcome',
+  'callerE164',
+  'callerName',
+  'callbackE164',
+  'summary',
+  'recordingKey',
+  'transferredTo',
+  'messageId',
+] as const;
+
 function listedCalls({ db }: Reader) {
   return db
     .selectFrom('calls')
-    .select([
-      'id',
-      'businessId',
-      'startedAt',
-      'durationSec',
-      'billedMinutes',
-      'outcome',
-      'callerE164',
-      'callerName',
-      'callbackE164',
-      'summary',
-      'recordingKey',
-      'transferredTo',
-      'messageId',
-    ])
+    .select(LISTED_COLUMNS)
     .where('listed', '=', true)
     .$narrowType<{ startedAt: number; durationSec: number; outcome: Outcome }>();
 }

@@ -48,7 +48,10 @@ export async function writeBusiness<Result>(
       db: scoped,
       services,
       async updateBusiness(changes) {
-        const update = scoped.updateTable('businesses').set({ ...changes, id: business.id });
+        // An update needs a column. Were it the id, SQLite would visit every row that refers to it.
+        const update = scoped
+          .updateTable('businesses')
+          .set({ ...changes, name: changes.name ?? business.name });
         Object.assign(business, await update.returningAll().executeTakeFirstOrThrow());
       },
       publish(event, memberId) {

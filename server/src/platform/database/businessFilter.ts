@@ -10,11 +10,13 @@ import {
   type KyselyPlugin,
   OnNode,
   type OperationNode,
+  type OperationNodeKind,
   OperationNodeTransformer,
   OperatorNode,
   ParensNode,
   PrimitiveValueListNode,
   ReferenceNode,
+  type RootOperationNode,
   type SelectQueryNode,
   TableNode,
   type UpdateQueryNode,
@@ -35,9 +37,29 @@ function both(own: OperationNode, other: OperationNode | undefined): OperationNo
   return other ? AndNode.create(own, ParensNode.create(other)) : own;
 }
 
+/** No query can be nested in these, and they are most of a query's nodes. */
+const LEAVES = new Set<OperationNodeKind>([
+  'ColumnNode',
+  'IdentifierNode',
+  'OperatorNode',
+  'PrimitiveValueListNode',
+  'ReferenceNode',
+  'TableNode',
+  'ValueNode',
+]);
+
 class BusinessFilter extends OperationNodeTransformer {
-  constructor(private readonly businessId: string) {
-    super();
+  private businessId = '';
+
+  /** Synchronous, so no other business's query can come between. */
+  confine(query: RootOperationNode, businessId: string): RootOperationNode {
+    this.businessId = businessId;
+    return this.transformNode(query);
+  }
+
+  // The inherited one also freezes each node and keeps a stack of them.
+  override transformNode<Node extends OperationNode | undefined>(node: Node): Node {
+    return !node || LEAVES.has(node.kind) ? node : this.transformNodeImpl(node);
   }
 
   private ownershipOf(source: OperationNode): OperationNode | undefined {
@@ -109,15 +131,17 @@ class BusinessFilter extends OperationNodeTransformer {
   }
 }
 
+// Shared, because making one binds a hundred methods.
+const filter = new BusinessFilter();
+
 /**
  * Confines every select, join, update and delete to one business, and stamps its id on every insert.
  * A table is taken to belong to a business unless it is listed as server-wide, so a new one is covered.
  * It cannot see tables that are named inside a raw `sql` fragment.
  */
 export function businessFilter(businessId: string): KyselyPlugin {
-  const filter = new BusinessFilter(businessId);
   return {
-    transformQuery: ({ node }) => filter.transformNode(node),
+    transformQuery: ({ node }) => filter.confine(node, businessId),
     transformResult: async ({ result }) => result,
   };
 }

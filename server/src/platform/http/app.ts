@@ -1,10 +1,10 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import fastify, { type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { version } from '../../../../package.json';
 import type { Config } from '../config';
 import { notFound } from '../errors';
@@ -44,7 +44,8 @@ export async function createHttpApp(config: Config): Promise<FastifyInstance> {
   applyContractSchemas(app);
 
   const isHttps = config.PUBLIC_URL?.startsWith('https:') ?? false;
-  await app.register(helmet, {
+  // Fastify's own Helmet plugin would work these headers out anew for every request.
+  const setSecurityHeaders = helmet({
     // The Expo development server is another origin, and plays recordings from this one.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     strictTransportSecurity: isHttps,
@@ -56,6 +57,9 @@ export async function createHttpApp(config: Config): Promise<FastifyInstance> {
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   // Any origin may call: the API trusts bearer tokens, never cookies.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 3600 });
   await app.register(rateLimit, { global: false });

@@ -1,7 +1,6 @@
 import { fieldProblemsOf } from '@receptionist/contract';
 import type { FastifyInstance } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { invalidFields, notFound } from '../errors';
 
 /** Requests are parsed, and replies trimmed, by the contract's schemas. */
@@ -22,5 +21,9 @@ export function applyContractSchemas(app: FastifyInstance): void {
       result.error.issues.some((issue) => 'format' in issue && issue.format === 'guid');
     return { error: isMalformedId ? notFound() : invalidFields(fieldProblemsOf(result.error)) };
   });
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    // Compiled on first use, so that starting does not wait for every route's.
+    let compiled: z.ZodType | undefined;
+    return (data) => JSON.stringify((compiled ??= z.compile(schema)).parse(data));
+  });
 }

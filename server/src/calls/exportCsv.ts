@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { type CallFilters, type Language, outcomes, wallClock } from '@receptionist/contract';
 import { type Options, stringify } from 'csv-stringify/sync';
 import { newestFirst } from '../platform/database/paging';
@@ -7,7 +7,7 @@ import { exportText } from './exportTexts';
 import { CALL_ORDER, filteredCalls } from './readCalls';
 import { searchCondition } from './search';
 
-const CALLS_PER_CHUNK = 500;
+const CALLS_PER_CHUNK = 100;
 
 // Without the apostrophe of `escape_formulas`, a spreadsheet would run a name such as =1+1.
 const CSV: Options = {
@@ -49,7 +49,7 @@ export async function* callsAsCsv(
     });
     yield stringify(items, CSV);
     cursor = nextCursor ?? undefined;
-    // SQLite answers without leaving the thread, so other requests need to be given a turn.
-    await setImmediate();
+    // Another request takes several turns of the event loop, and should wait for one chunk at most.
+    await setTimeout(1);
   } while (cursor);
 }

@@ -10,7 +10,9 @@ const LONGEST_WORD = 40;
 // PostgreSQL holds a megabyte of terms for one row, which is far more than a day of speech has.
 const MOST_TERM_BYTES = 900_000;
 const BYTES_BESIDE_A_TERM = 12;
-const FEW_MATCHES = 500;
+const FEW_MATCHES = 3000;
+const SAMPLED_CALLS = 60;
+const COMMON_IN_SAMPLE = 20;
 
 const SEARCHED_TEXT = ['callerName', 'summary', 'message'] as const;
 const SEARCHED_NUMBERS = ['callerE164', 'callbackE164'] as const;
@@ -73,6 +75,21 @@ function termQuery(reader: Reader, typed: string): TermQuery {
   });
 }
 
+/** The index is slowest for a word that most calls have, and the newest calls show that at once. */
+async function isCommon({ db }: Reader, matches: Expression<SqlBool>): Promise<boolean> {
+  const newest = db
+    .selectFrom('calls')
+    .select('id')
+    .where('startedAt', '>=', 0)
+    .orderBy('startedAt', 'desc')
+    .limit(SAMPLED_CALLS);
+  const { count } = await db
+    .selectFrom(newest.as('calls'))
+    .select(({ fn }) => fn.countAll<number>().filterWhere(matches).as('count'))
+    .executeTakeFirstOrThrow();
+  return count >= COMMON_IN_SAMPLE;
+}
+
 /**
  * A condition on `calls` for what a member typed; undefined when that has no words. A few matches
  * are fetched by id. With many, it is quicker to walk the newest calls until a page is full.
@@ -84,7 +101,8 @@ export async function searchCondition(
   const query = termQuery(reader, typed);
   if (query.length === 0) return undefined;
   const { callIndex } = reader.services.engine;
+  const matches = callIndex.matches(query);
+  if (await isCommon(reader, matches)) return matches;
   const ids = await callIndex.find(reader.db, query, FEW_MATCHES + 1);
-  if (ids.length > FEW_MATCHES) return callIndex.matches(query);
-  return ids.length > 0 ? sql`calls.id in (${sql.join(ids)})` : sql`1 = 0`;
+  return ids.length > FEW_MATCHES ? matches : callIndex.isAmong(ids);
 }

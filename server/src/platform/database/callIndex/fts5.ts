@@ -1,14 +1,14 @@
-import { sql } from 'kysely';
-import { asJson, type CallIndex, type TermQuery, writeQuery } from './types';
+import { type Expression, sql } from 'kysely';
+import { asJson, type CallIndex, writeQuery } from './types';
 
-const RECENT_KEYS = 5000;
 const OPTIMIZE = `insert into callWords (callWords) values ('optimize')`;
 
 const SCHEMA = [
-  // FTS5 knows a row only by an integer.
+  // FTS5 knows a row only by an integer, and can test one row only by gathering every match.
   `create table callWordKeys (
     key integer primary key,
-    callId text not null unique references calls (id) on delete cascade)`,
+    callId text not null unique references calls (id) on delete cascade,
+    terms text not null)`,
   `create virtual table callWords using fts5 (
     terms, content = '', contentless_delete = 1, detail = none, tokenize = ascii)`,
   `create trigger callWordKeys_deleted after delete on callWordKeys
@@ -29,9 +29,12 @@ const SCHEMA = [
   `analyze sqlite_schema`,
 ];
 
-function keysMatching(query: TermQuery) {
-  const match = writeQuery(query, { prefix: (term) => `"${term}"*`, and: ' AND ', or: ' OR ' });
-  return sql`select rowid from callWords where callWords match ${match}`;
+function anyOf(tests: Expression<unknown>[]) {
+  return sql`(${sql.join(tests, sql` or `)})`;
+}
+
+function allOf(tests: Expression<unknown>[]) {
+  return sql`(${sql.join(tests, sql` and `)})`;
 }
 
 export const fts5Index: CallIndex = {
@@ -41,27 +44,26 @@ export const fts5Index: CallIndex = {
   async put(db, calls) {
     const ids = sql`select value from json_each(${JSON.stringify(calls.map(({ callId }) => callId))})`;
     await sql`delete from callWordKeys where callId in (${ids})`.execute(db);
-    await sql`insert into callWordKeys (callId) ${ids}`.execute(db);
+    await sql`insert into callWordKeys (callId, terms)
+      select key, ' ' || value from json_each(${asJson(calls)})`.execute(db);
     await sql`insert into callWords (rowid, terms)
-      select callWordKeys.key, given.value
-      from json_each(${asJson(calls)}) as given cross join callWordKeys on callId = given.key`.execute(
-      db,
-    );
+      select key, terms from callWordKeys where callId in (${ids}) order by key`.execute(db);
   },
   async find(db, query, limit) {
+    const match = writeQuery(query, { prefix: (term) => `"${term}"*`, and: ' AND ', or: ' OR ' });
     const { rows } = await sql<{ callId: string }>`select callId from callWordKeys
-      where key in (${keysMatching(query)} limit ${limit})`.execute(db);
+      where key in (select rowid from callWords where callWords match ${match} limit ${limit})`.execute(
+      db,
+    );
     return rows.map(({ callId }) => callId);
   },
-  // SQLite gathers each list of keys only when it first needs it, and a first page seldom needs
-  // the long one.
   matches(query) {
-    const key = sql`(select key from callWordKeys where callId = calls.id)`;
-    const recent = sql`(select max(key) - ${RECENT_KEYS} from callWordKeys)`;
-    return sql`case when ${key} > ${recent}
-      then ${key} in (${keysMatching(query)} and rowid > cast(${recent} as integer))
-      else ${key} in (${keysMatching(query)}) end`;
+    const hasAll = (terms: string[]) =>
+      allOf(terms.map((term) => sql`instr(terms, ${` ${term}`})`));
+    const test = allOf(query.map((choices) => anyOf(choices.map(hasAll))));
+    return sql`(select ${test} from callWordKeys where callId = calls.id)`;
   },
+  isAmong: (ids) => sql`calls.id in (select value from json_each(${JSON.stringify(ids)}))`,
   async purge(db) {
     await sql.raw(OPTIMIZE).execute(db);
   },

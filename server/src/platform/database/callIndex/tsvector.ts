@@ -31,6 +31,7 @@ export const tsvectorIndex: CallIndex = {
     return rows.map(({ callId }) => callId);
   },
   matches: (query) => sql`(select ${termsMatch(query)} from "callWords" where "callId" = calls.id)`,
+  isAmong: (ids) => sql`calls.id = any(${ids})`,
   // Autovacuum clears replaced entries.
   purge: async () => undefined,
 };

@@ -21,6 +21,8 @@ export interface CallIndex {
   find(db: QueryExecutorProvider, query: TermQuery, limit: number): Promise<string[]>;
   /** A test of each row of `calls`, which leaves the rows to be read in the order of a page. */
   matches(query: TermQuery): Expression<SqlBool>;
+  /** A test of `calls` for what `find` gave, with one parameter however many ids there are. */
+  isAmong(ids: string[]): Expression<SqlBool>;
   /** Rewrites the index without the terms that have been replaced. Slow; for erasure. */
   purge(db: QueryExecutorProvider): Promise<void>;
 }

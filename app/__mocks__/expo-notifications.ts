@@ -1,14 +1,14 @@
 // The phone's notification centre. `phone` lets a test play the system, the gateway and the user.
-const tapListeners = new Set<(response: any) => void>();
-const receiveListeners = new Set<(notification: any) => void>();
-let handler: any;
-let lastResponse: any = null;
+const tapListeners = new Set<(response: object) => void>();
+const receiveListeners = new Set<(notification: object) => void>();
+let handler: { handleNotification(notification: object): Promise<{ shouldShowList: boolean }> };
+let lastResponse: object | null = null;
 
 export const phone = {
   permission: 'granted' as 'granted' | 'undetermined' | 'denied',
   /** Null is a build without push credentials. */
   token: null as string | null,
-  tray: [] as any[],
+  tray: [] as object[],
   async deliver(request: { identifier: string; content: object }) {
     const { shouldShowList } = await handler.handleNotification({ request });
     if (shouldShowList) phone.tray.push(request);
@@ -20,13 +20,13 @@ export const phone = {
   },
 };
 
-const subscribeTo = (listeners: Set<any>) => (listener: unknown) => {
+const subscribeTo = (listeners: Set<unknown>) => (listener: unknown) => {
   listeners.add(listener);
   return { remove: () => listeners.delete(listener) };
 };
 
 export const AndroidImportance = { HIGH: 6 };
-export const setNotificationHandler = (given: unknown) => (handler = given);
+export const setNotificationHandler = (given: typeof handler) => (handler = given);
 export const setNotificationChannelAsync = async () => null;
 export const addNotificationReceivedListener = subscribeTo(receiveListeners);
 export const addNotificationResponseReceivedListener = subscribeTo(tapListeners);

@@ -2,6 +2,7 @@ import type { LinkingOptions, NavigatorScreenParams, RouteProp } from '@react-na
 import type { CallFilters, MessageFilter } from '@receptionist/contract';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
+import { stackPaths, tabPaths } from './paths';
 
 export type TabRoutes = {
   Dashboard: undefined;
@@ -66,39 +67,8 @@ export const linking: LinkingOptions<MemberRoutes> = {
     path: Platform.OS === 'web' ? 'app' : undefined,
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: {
-        screens: {
-          Dashboard: '',
-          Calls: 'calls',
-          Messages: 'messages',
-          Tickets: 'tickets',
-          More: 'more',
-        },
-      },
-      CallDetail: 'calls/:id',
-      MessageDetail: 'messages/:id',
-      Ledger: 'minutes',
-      NewTicket: 'new-ticket',
-      TicketDetail: 'tickets/:id',
-      Agent: 'agent',
-      TransferRules: 'transfer-rules',
-      TransferRule: 'transfer-rule',
-      Documents: 'documents',
-      Document: 'documents/:id',
-      Hours: 'hours',
-      GoLive: 'go-live',
-      Booking: 'booking',
-      Help: 'help',
-      Notifications: 'notifications',
-      BusinessDetails: 'business',
-      Profile: 'profile',
-      Team: 'team',
-      DeleteAccount: 'delete-account',
-      Billing: 'billing',
-      OverageLimit: 'overage-limit',
-      Invoices: 'invoices',
-      Invoice: 'invoices/:id',
-      BillingLog: 'billing-log',
+      Tabs: { screens: tabPaths },
+      ...stackPaths,
     },
   },
 };

@@ -1,0 +1,35 @@
+/** Each screen's address, in deep links and on the web. */
+export const tabPaths = {
+  Dashboard: '',
+  Calls: 'calls',
+  Messages: 'messages',
+  Tickets: 'tickets',
+  More: 'more',
+};
+
+export const stackPaths = {
+  CallDetail: 'calls/:id',
+  MessageDetail: 'messages/:id',
+  Ledger: 'minutes',
+  NewTicket: 'new-ticket',
+  TicketDetail: 'tickets/:id',
+  Agent: 'agent',
+  TransferRules: 'transfer-rules',
+  TransferRule: 'transfer-rule',
+  Documents: 'documents',
+  Document: 'documents/:id',
+  Hours: 'hours',
+  GoLive: 'go-live',
+  Booking: 'booking',
+  Help: 'help',
+  Notifications: 'notifications',
+  BusinessDetails: 'business',
+  Profile: 'profile',
+  Team: 'team',
+  DeleteAccount: 'delete-account',
+  Billing: 'billing',
+  OverageLimit: 'overage-limit',
+  Invoices: 'invoices',
+  Invoice: 'invoices/:id',
+  BillingLog: 'billing-log',
+};

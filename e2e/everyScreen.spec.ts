@@ -58,20 +58,19 @@ function misfits(): string[] {
   return found;
 }
 
+async function violationsOn(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
 async function expectAccessibleAndWhole(page: Page) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Wird geladen' })).toHaveCount(0);
   await expect(page.getByText(/ein Fehler aufgetreten|Laden fehlgeschlagen/)).toHaveCount(0);
   if (process.env.SCREENSHOTS)
     await page.screenshot({ path: `${process.env.SCREENSHOTS}/${test.info().title}.png` });
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect
-    .soft(
-      violations.map(
-        ({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '')}`,
-      ),
-    )
-    .toEqual([]);
+  // A badge or toast that is still fading in has too little contrast, so look until it has settled.
+  await expect.poll(() => violationsOn(page)).toEqual([]);
   expect(await page.evaluate(misfits)).toEqual([]);
 }
 

@@ -46,6 +46,7 @@ export const typography = {
   title: { fontFamily: fonts.thin, fontSize: 30, lineHeight: 38, letterSpacing: -1.5 },
   section: { fontFamily: fonts.light, fontSize: 20, lineHeight: 26, letterSpacing: -0.5 },
   heading: { fontFamily: fonts.semibold, fontSize: 20, lineHeight: 26 },
+  reading: { fontFamily: fonts.light, fontSize: 44, lineHeight: 48, letterSpacing: -2 },
   figure: { fontFamily: fonts.semibold, fontSize: 28, lineHeight: 34 },
   row: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },

@@ -9,6 +9,8 @@ import { showToast } from '../../services/toast';
 import { Banner, Card, Column, DiscardGuard, FormField, SaveButton, SwitchRow, Text } from '../UI';
 import { Line } from './Line';
 
+const EXAMPLE_CENTS = 2000;
+
 export function OverageLimitForm({ subscription }: { subscription: Subscription }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -50,6 +52,7 @@ export function OverageLimitForm({ subscription }: { subscription: Subscription 
             name="cents"
             label={t('overage.amount')}
             hint={whatItBuys(form.cents)}
+            placeholder={t('overage.example', { cents: EXAMPLE_CENTS })}
             inputMode="decimal"
             maxLength={24}
           />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type Call, numberToRing, type Stamp } from '@receptionist/contract';
+import { type Call, type Message, numberToRing } from '@receptionist/contract';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors } from '../../constants/theme';
 import { useCallBack } from '../../hooks/useCallBack';
 import { useFormat } from '../../hooks/useFormat';
@@ -13,16 +13,21 @@ import { OutcomeTag, OutcomeTile } from './OutcomeMarks';
 
 interface Props {
   call: Call;
-  calledBack?: Stamp | null;
+  message?: Message;
 }
 
-export const CallRow = memo(function CallRow({ call, calledBack }: Props) {
+// The tag tells the outcome too, so a narrow phone gives the tile's room to the words.
+const TILE_FROM_WIDTH = 360;
+
+export const CallRow = memo(function CallRow({ call, message }: Props) {
   const format = useFormat();
   const navigation = useNavigation();
   const callBack = useCallBack();
+  const hasRoomForTile = useWindowDimensions().width >= TILE_FROM_WIDTH;
+  const gist = call.summary ?? message?.body;
   return (
     <CallerCard
-      leading={<OutcomeTile outcome={call.outcome} />}
+      leading={hasRoomForTile && <OutcomeTile outcome={call.outcome} />}
       name={format.caller(call)}
       onPress={() => navigation.navigate('CallDetail', { id: call.id })}
       onCall={numberToRing(call) ? () => void callBack(call, call.messageId) : undefined}
@@ -39,12 +44,12 @@ export const CallRow = memo(function CallRow({ call, calledBack }: Props) {
         </Row>
         <OutcomeTag outcome={call.outcome} />
       </Row>
-      {call.summary ? (
+      {gist ? (
         <Text variant="detail" color="secondary" numberOfLines={1}>
-          {call.summary}
+          {gist}
         </Text>
       ) : null}
-      <CalledBack stamp={calledBack} />
+      <CalledBack stamp={message?.calledBack} />
     </CallerCard>
   );
 });

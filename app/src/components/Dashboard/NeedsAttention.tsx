@@ -33,14 +33,14 @@ export function NeedsAttention() {
               ? t('dashboard.attention.clearText')
               : t('dashboard.attention.todo', { count: todoCount })}
           </Text>
-          {latest && (
-            <Text variant="caption" color="secondary" numberOfLines={1}>
-              {t('dashboard.attention.latest', { caller: format.caller(latest) })}
-            </Text>
-          )}
         </Column>
         {!isClear && <Icon name="chevron-forward" size={16} color={colors.secondary} />}
       </Row>
+      {!isClear && latest && (
+        <Text variant="detail" color="secondary" numberOfLines={2}>
+          <Text variant="label">{format.caller(latest)}</Text> · {latest.body}
+        </Text>
+      )}
     </Card>
   );
 }

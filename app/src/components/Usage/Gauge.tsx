@@ -8,7 +8,7 @@ import { shareOf } from '../../utils/share';
 import { Text } from '../UI';
 import { MinutesFigure, useMeterProps } from './MinutesFigure';
 
-const WIDTH = 240;
+const WIDTH = 254;
 const STROKE = 14;
 const RADIUS = (WIDTH - STROKE) / 2;
 const BASELINE = RADIUS + STROKE / 2;
@@ -42,6 +42,7 @@ export function Gauge({ usedMinutes, includedMinutes, forecastMinutes = 0 }: Pro
     withTiming(LENGTH * (1 - share), { duration: MOVE_MS }),
   );
   const filled = useAnimatedProps(() => ({ strokeDashoffset: emptyLength.value }));
+  const runsOut = forecastMinutes > includedMinutes;
   const remaining = includedMinutes - usedMinutes;
   return (
     <View {...meter} style={styles.gauge}>
@@ -50,8 +51,8 @@ export function Gauge({ usedMinutes, includedMinutes, forecastMinutes = 0 }: Pro
         {forecastMinutes > usedMinutes && (
           <Path
             {...ARC}
-            stroke={tones[level].fill}
-            strokeOpacity={0.2}
+            stroke={tones[level === 'green' && runsOut ? 'amber' : level].fill}
+            strokeOpacity={0.25}
             strokeDasharray={DASH}
             strokeDashoffset={LENGTH * (1 - shareOf(forecastMinutes, includedMinutes))}
           />
@@ -80,8 +81,8 @@ const styles = StyleSheet.create({
   gauge: { alignSelf: 'center' },
   reading: {
     position: 'absolute',
-    left: space.xxl,
-    right: space.xxl,
+    left: space.xl,
+    right: space.xl,
     bottom: 0,
     alignItems: 'center',
     gap: 2,

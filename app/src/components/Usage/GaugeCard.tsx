@@ -36,7 +36,7 @@ export function GaugeCard({ usage, renews }: Props) {
       </Pressable>
       <Touchable onPress={openLedger} style={styles.footer}>
         <Text variant="detail" color="secondary" style={styles.date}>
-          {t(renews ? 'usage.renews' : ending, { date: format.date(usage.periodEnd) })}
+          {t(renews ? 'usage.renews' : ending, { date: format.shortDate(usage.periodEnd) })}
         </Text>
         <Text variant="label">{t('usage.details')}</Text>
         <Icon name="chevron-forward" size={16} color={colors.secondary} />

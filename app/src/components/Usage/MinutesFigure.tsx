@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { Text } from '../UI';
 
@@ -16,9 +16,18 @@ export function MinutesFigure({ used, included, stacked }: Props) {
   const format = useFormat();
   const maxFontSizeMultiplier = stacked ? 1 : 1.4;
   return (
-    <Text variant="figure" centered={stacked} maxFontSizeMultiplier={maxFontSizeMultiplier}>
+    <Text
+      variant={stacked ? 'reading' : 'figure'}
+      centered={stacked}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+    >
       {format.number(used)}{' '}
-      <Text variant="detail" color="secondary" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+      <Text
+        variant="detail"
+        color="secondary"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.unit}
+      >
         {t('usage.ofIncluded', { count: included })}
       </Text>
     </Text>
@@ -38,3 +47,5 @@ export function useMeterProps(used: number, included: number): ViewProps {
     'aria-valuetext': t('usage.meterValue', { used, count: included }),
   };
 }
+
+const styles = StyleSheet.create({ unit: { letterSpacing: 0 } });

@@ -16,7 +16,7 @@ export function CallsScreen({ route }: ScreenProps<'Calls'>) {
   const { t } = useTranslation();
   const { filters, search, change, clear } = useCallFilters(route.params);
   const pages = useApiPages(listCalls, { query: filters });
-  // The recent messages, which the app holds anyway, tell who has been called back.
+  // The recent messages, which the app holds anyway, tell what was left and who has been called back.
   const messages = new Map(useMessages().items?.map((message) => [message.callId, message]));
   const [isChoosingDates, setChoosingDates] = useState(false);
 
@@ -44,9 +44,7 @@ export function CallsScreen({ route }: ScreenProps<'Calls'>) {
         pages={pages}
         viewKey={JSON.stringify(filters)}
         instantOf={(call) => call.startedAt}
-        renderItem={(call) => (
-          <CallRow call={call} calledBack={messages.get(call.id)?.calledBack} />
-        )}
+        renderItem={(call) => <CallRow call={call} message={messages.get(call.id)} />}
         empty={<NoCalls filters={filters} onClear={clear} />}
       />
       {isChoosingDates && (

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Activity, RANGES } from '../../components/Dashboard/Activity';
 import { NeedsAttention } from '../../components/Dashboard/NeedsAttention';
-import { NoCallsYet } from '../../components/Dashboard/NoCallsYet';
 import { Notices } from '../../components/Dashboard/Notices';
-import { Loaded, TabPage } from '../../components/UI';
+import { EmptyState, Loaded, TabPage } from '../../components/UI';
 import { GaugeCard } from '../../components/Usage/GaugeCard';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useNotices } from '../../hooks/useNotices';
@@ -20,29 +19,31 @@ export function DashboardScreen() {
   const usage = useApiQuery(getUsage);
   const dashboard = useApiQuery(getDashboard, { query: { days: RANGES[0] } });
   const notices = useNotices();
-  const hasCalls = dashboard.data?.hasCalls;
   const isEnding = notices.some(({ kind }) => kind === 'canceled' || kind === 'canceling');
   return (
     <TabPage
       title={t('tabs.Dashboard')}
       scrollRef={page}
-      onPull={() => refreshAfter('call', 'message', 'usage', 'billing')}
+      onPull={({ hasCalls }) => refreshAfter('call', 'message', 'usage', 'billing')}
     >
-      {/* Before the first call, the empty state is what leads a draft business to Go live. */}
-      <Notices notices={hasCalls ? notices : notices.filter(({ kind }) => kind !== 'draft')} />
+      <Notices notices={notices} />
       <Loaded query={usage} shape={[248, 76, 240]}>
         {(current) => (
           <>
             <GaugeCard usage={current} renews={!isEnding} />
             <Loaded query={dashboard} shape={[76, 240]}>
-              {() =>
+              {({ hasCalls }) =>
                 hasCalls ? (
                   <>
                     <NeedsAttention />
                     <Activity />
                   </>
                 ) : (
-                  <NoCallsYet />
+                  <EmptyState
+                    icon="call-outline"
+                    title={t('dashboard.empty.title')}
+                    text={t('dashboard.empty.text')}
+                  />
                 )
               }
             </Loaded>

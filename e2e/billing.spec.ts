@@ -130,7 +130,7 @@ test('an overage limit holds the bill, and the Dashboard tells when it is reache
 
 test('the banner of a cancellation leads to undoing it', async ({ page, owner }) => {
   await makeLive(owner);
-  await owner.call(setCancellation, { body: { cancel: true } });
+  await owner.call(setCancellation, { body: { on: true } });
   await openApp(page, owner);
   await expect(page.getByText(/^Subscription ends/)).toBeVisible();
   await changeInPortal(page, 'Keep my subscription', 'Resume subscription');

@@ -100,7 +100,7 @@ test('Needs attention leads to the messages to do', async ({ page, owner }) => {
   await openApp(page, owner);
   await button(page, /Needs attention.*1 message to do/).click();
   await expect(page.getByRole('radio', { name: /To do/ })).toBeChecked();
-  await expect(page.getByText('The boiler leaks.')).toBeVisible();
+  await expect(page.getByText('The boiler leaks.', { exact: true })).toBeVisible();
 });
 
 test('the ledger marks a call from before the first period as not billed', async ({

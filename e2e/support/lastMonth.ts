@@ -23,7 +23,9 @@ export async function makeLive(owner: TestBusiness) {
 
 /** A server whose clock is behind the machine's. */
 function launchInThePast(DATA_DIR: string) {
-  const shift = `const { now } = Date; Date.now = () => now() - ${DAYS_AGO * DAY_MS};`;
+  const shift = `const { now } = Date;
+    Date.now = () => now() - ${DAYS_AGO * DAY_MS};
+    Date = new Proxy(Date, { construct: (Real, args) => new Real(...(args.length ? args : [Date.now()])) });`;
   const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(shift)}`;
   return launchServer({ DATA_DIR, NODE_OPTIONS });
 }

@@ -33,12 +33,12 @@ const tap = async (name) =>
 
 test('a pack shows its price first, raises the allowance, and ends at renewal', async () => {
   await renderBilling(activeBilling(130));
-  expect(screen.getByRole('radio', { name: /So far.*\$52.50/ })).toBeChecked();
+  expect(screen.getByRole('radio', { name: '$52.50' })).toBeChecked();
   await userEvent.press(addOn('100 extra minutes'));
-  expect(await screen.findByText('-$13.50')).toBeOnTheScreen();
+  expect(await screen.findByText('−$13.50')).toBeOnTheScreen();
   await tap('Confirm');
   expect(await screen.findByText('130 / 200 minutes')).toBeOnTheScreen();
-  expect(await screen.findByRole('radio', { name: /So far.*\$69.00/ })).toBeChecked();
+  expect(await screen.findByRole('radio', { name: '$69.00', checked: true })).toBeOnTheScreen();
 
   await userEvent.press(addOn('100 extra minutes'));
   await tap('Confirm');

@@ -8,6 +8,9 @@ import { openBusiness, renderApp } from '../../../testing/renderApp';
 import { signOut } from '../../services/api';
 import { RECORDING_CACHE_BYTES } from '../../services/recordingCache';
 
+// Node gives this package a default export, and Babel does not.
+jest.mock('wavefile', () => ({ WaveFile: jest.requireActual('wavefile').WaveFile }));
+
 const { Audio, sounds } = expoAv as any;
 const sound = () => sounds.at(-1);
 const press = async (name: string | RegExp) =>
@@ -62,10 +65,10 @@ test('the player seeks, keeps the pitch at speed, and the transcript follows', a
   await act(() => sound().report({ positionMillis: 31_000 }));
   expect(screen.getByTestId('spoken-turn')).toHaveTextContent(/Turn 1/);
 
-  fireEvent(screen.getByLabelText('Position in the recording'), 'slidingComplete', 95);
-  await waitFor(() => expect(sound().status.positionMillis).toBe(95_000));
   await userEvent.press(screen.getByText('Turn 2'));
   expect(sound().status.positionMillis).toBe(60_000);
+  fireEvent(screen.getByLabelText('Position in the recording'), 'slidingComplete', 95);
+  await waitFor(() => expect(sound().status.positionMillis).toBe(95_000));
 
   await press('Playback speed 1x');
   expect(sound().status).toMatchObject({ rate: 1.5, shouldCorrectPitch: true });

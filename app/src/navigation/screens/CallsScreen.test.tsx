@@ -28,7 +28,7 @@ async function openCalls() {
 
 async function pickDate(label: string, date: Date) {
   if (Platform.OS === 'ios') {
-    return fireEvent(screen.getByLabelText(label), 'change', { nativeEvent: { timestamp: +date } });
+    return fireEvent(screen.getByLabelText(label), 'change', { type: 'set' }, date);
   }
   const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   await press(label);

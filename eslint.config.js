@@ -53,7 +53,9 @@ export default defineConfig(
   },
   {
     files: ['**/*.{js,mjs}'],
-    languageOptions: { globals: { process: 'readonly', __filename: 'readonly' } },
+    languageOptions: {
+      globals: { process: 'readonly', __filename: 'readonly', __dirname: 'readonly' },
+    },
   },
   {
     files: ['{app,server,contract}/**/*.{ts,tsx}'],

@@ -14,7 +14,7 @@ import {
 import type { Area } from '../platform/area';
 import { notFound } from '../platform/errors';
 import { route } from '../platform/http/route';
-import { checkFileSize } from '../platform/media';
+import { uploadedBytes } from '../platform/media';
 import { mediaLink } from '../platform/mediaLinks';
 import { readDashboard } from './dashboard';
 import { eraseCallerData } from './eraseCaller';
@@ -31,12 +31,12 @@ export const calls: Area = {
     ),
     route(
       uploadRecording,
-      async ({ scope, params, request }) => {
-        checkFileSize(Number(request.headers['content-length'] ?? 0), MOST_RECORDING_MEGABYTES);
-        // The connection must outlive a refusal in mid-stream, or the agent would never read it.
-        const bytes = request.raw.iterator({ destroyOnReturn: false });
-        return saveRecording(scope, params.externalId, bytes).finally(() => request.raw.resume());
-      },
+      ({ scope, params, request }) =>
+        saveRecording(
+          scope,
+          params.externalId,
+          uploadedBytes(request.raw, MOST_RECORDING_MEGABYTES),
+        ),
       { takes: 'stream' },
     ),
     route(listCalls, ({ scope, query }) => pageOfCalls(scope, query)),

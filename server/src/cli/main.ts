@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { SetupError } from '../platform/errors';
+import { addBackupCommand } from './backup';
 import { addBillingCommands } from './billing';
 import { addBusinessCommands } from './businesses';
 import { addCallCommands } from './calls';
@@ -15,6 +16,7 @@ const program = new Command('ai-receptionist')
 
 addDemoCommand(program);
 addServerCommands(program);
+addBackupCommand(program);
 addCallCommands(program);
 addBusinessCommands(program);
 addBillingCommands(program);

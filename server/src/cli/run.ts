@@ -13,6 +13,11 @@ export async function runServer(
   options: ServerOptions = {},
 ): Promise<RunningServer> {
   const server = await startServer(config, { webApp: packagedPath('web'), ...options });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  let closing: Promise<void> | undefined;
+  // Under `npm start`, one Ctrl-C arrives twice: from the terminal and from npm.
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => void (closing ??= server.close()));
+  // A log that cannot be written, as on a full disk, must not end the server.
+  process.stdout.on('error', () => undefined);
   return server;
 }

@@ -1,3 +1,5 @@
+import { accessSync, constants, mkdirSync } from 'node:fs';
+import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { SetupError } from './errors';
@@ -6,15 +8,34 @@ const secret = z.string().min(16, 'must have at least 16 characters').optional()
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 const PORT_RULE = 'must be a number from 0 to 65535';
 
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const isProxy = (entry: string) => proxy.safeParse(entry.trim()).success && !/\/0\s*$/.test(entry);
+const COUNT_RULE = 'must be a whole number, 1 or more';
+
 const settingsSchema = z.object({
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z
+    .string()
+    .refine(
+      (host) => isIP(host) || z.hostname().safeParse(host).success,
+      'must be an address or a host name, with no scheme or port',
+    )
+    .default('127.0.0.1'),
   PORT: z.coerce
     .number(PORT_RULE)
     .int(PORT_RULE)
     .min(0, PORT_RULE)
     .max(65535, PORT_RULE)
     .default(4000),
-  PUBLIC_URL: webAddress.transform((url) => url.replace(/\/+$/, '')).optional(),
+  PUBLIC_URL: webAddress
+    .pipe(z.string().regex(/^\w+:\/\/[^/?#@]+\/*$/, 'must have no path, as in https://example.com'))
+    .transform((url) => new URL(url).origin)
+    .optional(),
   DATA_DIR: z.string().default('./data'),
   MEDIA_DIR: z.string().optional(),
   DATABASE_URL: z
@@ -24,7 +45,13 @@ const settingsSchema = z.object({
   SECRET_KEY: secret,
   AGENT_KEY: z.string().optional(),
   OPERATOR_KEY: z.string().optional(),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every(isProxy),
+      "must list the proxies' addresses or ranges, as in loopback,10.0.0.0/8",
+    )
+    .default('loopback'),
   GATEWAY_URL: webAddress.optional(),
   GATEWAY_SECRET: z
     .string()
@@ -32,8 +59,17 @@ const settingsSchema = z.object({
     .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp or smtps address' }).optional(),
   MAIL_FROM: z.string().optional(),
-  RATE_LIMIT_PER_MINUTE: z.coerce.number('must be a number').int().min(1).default(600),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  RATE_LIMIT_PER_MINUTE: z.coerce
+    .number(COUNT_RULE)
+    .int(COUNT_RULE)
+    .min(1, COUNT_RULE)
+    .default(600),
+  LOG_LEVEL: z
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    )
+    .default('info'),
 });
 
 export type Environment = Record<string, string | undefined>;
@@ -64,6 +100,18 @@ export function loadConfig(environment: Environment): Config {
   const DATA_DIR = resolve(settings.DATA_DIR);
   const MEDIA_DIR = resolve(settings.MEDIA_DIR ?? join(DATA_DIR, 'media'));
   return { ...settings, DATA_DIR, MEDIA_DIR, environment };
+}
+
+/** Creates the folder that a setting names, private to this user, and checks that it can be written. */
+export function prepareFolder(config: Config, setting: 'DATA_DIR' | 'MEDIA_DIR'): void {
+  try {
+    mkdirSync(config[setting], { recursive: true, mode: 0o700 });
+    accessSync(config[setting], constants.W_OK);
+  } catch (error) {
+    throw new SetupError(
+      `${setting} is not a folder that can be written: ${(error as Error).message}`,
+    );
+  }
 }
 
 export function isLoopbackHost(host: string): boolean {

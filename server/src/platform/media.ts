@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, open, opendir, readdir, rename, rm, stat } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { problem } from '@receptionist/contract';
+import { HOUR_MS, idSchema, problem } from '@receptionist/contract';
 import { ApiError } from './errors';
 
 const MEGABYTE = 1024 * 1024;
+export const DRAFT_LIFE_MS = HOUR_MS;
 
-/** Refuses a size past the limit. Call it with `Content-Length` before reading a body. */
-export function checkFileSize(bytes: number, maxMegabytes: number): void {
+/** Refuses a size past the limit. */
+function checkFileSize(bytes: number, maxMegabytes: number): void {
   if (bytes <= maxMegabytes * MEGABYTE) return;
   throw new ApiError(
     413,
@@ -17,6 +19,22 @@ export function checkFileSize(bytes: number, maxMegabytes: number): void {
       maxMegabytes,
     }),
   );
+}
+
+/** A request's body, refused before it is read when `Content-Length` is past the limit. */
+export function uploadedBytes(
+  request: IncomingMessage,
+  maxMegabytes: number,
+): AsyncIterable<Uint8Array> {
+  checkFileSize(Number(request.headers['content-length'] ?? 0), maxMegabytes);
+  return (async function* () {
+    try {
+      // The connection must outlive a refusal in mid-stream, or the sender would never read it.
+      yield* request.iterator({ destroyOnReturn: false });
+    } finally {
+      request.resume();
+    }
+  })();
 }
 
 /** Recordings and documents, in a folder for each business. A key is a path below the media folder. */
@@ -63,6 +81,19 @@ export class MediaStore {
       await folder.sync().finally(() => folder.close());
     }
     return key;
+  }
+
+  /** Removes what a crash left half written. A draft that any server is still writing is recent. */
+  async removeAbandonedDrafts(): Promise<void> {
+    for (const folder of await readdir(this.root, { withFileTypes: true })) {
+      if (!folder.isDirectory() || !idSchema.safeParse(folder.name).success) continue;
+      for await (const { name } of await opendir(this.pathOf(folder.name))) {
+        if (!name.endsWith('.draft')) continue;
+        const key = `${folder.name}/${name}`;
+        const draft = await stat(this.pathOf(key)).catch(() => undefined);
+        if (draft && draft.mtimeMs < Date.now() - DRAFT_LIFE_MS) await this.remove(key);
+      }
+    }
   }
 
   /** Removes a file by its key, or a business's whole folder by its id. */

@@ -1,16 +1,19 @@
 import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Config } from './config';
+import { z } from 'zod';
+import { type Config, prepareFolder } from './config';
+import { SetupError } from './errors';
 
 export const SECRETS_FILE = 'secrets.json';
 
-interface StoredSecrets {
-  SECRET_KEY: string;
-  AGENT_KEY: string;
-  OPERATOR_KEY: string;
-  GATEWAY_SECRET: string;
-}
+const storedSchema = z.object({
+  SECRET_KEY: z.string().min(1),
+  AGENT_KEY: z.string().min(1),
+  OPERATOR_KEY: z.string().min(1),
+  GATEWAY_SECRET: z.string().min(1),
+});
+type StoredSecrets = z.infer<typeof storedSchema>;
 
 export interface Secrets extends StoredSecrets {
   /** A 32-byte key for one purpose, so that nothing signed for one use passes for another. */
@@ -28,25 +31,42 @@ export function sameSecret(given: string, expected: string): boolean {
   return timingSafeEqual(digest(given), digest(expected));
 }
 
-function generatedSecrets(dataDir: string): StoredSecrets {
-  const file = join(dataDir, SECRETS_FILE);
+function generateSecrets(file: string): void {
+  const secrets: StoredSecrets = {
+    SECRET_KEY: randomToken(),
+    AGENT_KEY: randomToken(),
+    OPERATOR_KEY: randomToken(),
+    GATEWAY_SECRET: `whsec_${randomBytes(32).toString('base64')}`,
+  };
+  writeSecrets(`${file}.new`, secrets);
+  renameSync(`${file}.new`, file);
+}
+
+/** Saves the four keys of `secrets`, readable by this user alone. */
+export function writeSecrets(file: string, secrets: StoredSecrets): void {
+  writeFileSync(file, JSON.stringify(storedSchema.parse(secrets), null, 2), {
+    mode: 0o600,
+    flush: true,
+  });
+}
+
+function generatedSecrets(config: Config): StoredSecrets {
+  const file = join(config.DATA_DIR, SECRETS_FILE);
   if (!existsSync(file)) {
-    const secrets: StoredSecrets = {
-      SECRET_KEY: randomToken(),
-      AGENT_KEY: randomToken(),
-      OPERATOR_KEY: randomToken(),
-      GATEWAY_SECRET: `whsec_${randomBytes(32).toString('base64')}`,
-    };
-    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    writeFileSync(`${file}.new`, JSON.stringify(secrets, null, 2), { mode: 0o600, flush: true });
-    renameSync(`${file}.new`, file);
+    prepareFolder(config, 'DATA_DIR');
+    generateSecrets(file);
   }
-  return JSON.parse(readFileSync(file, 'utf8')) as StoredSecrets;
+  const text = readFileSync(file, 'utf8');
+  try {
+    return storedSchema.parse(JSON.parse(text));
+  } catch {
+    throw new SetupError(`${file} is damaged. Restore it from a backup.`);
+  }
 }
 
 /** Each secret is its setting, or else the one generated at first start. */
 export function loadSecrets(config: Config): Secrets {
-  const generated = generatedSecrets(config.DATA_DIR);
+  const generated = generatedSecrets(config);
   const SECRET_KEY = config.SECRET_KEY ?? generated.SECRET_KEY;
   const keyFor = (purpose: string) => createHmac('sha256', SECRET_KEY).update(purpose).digest();
   return {

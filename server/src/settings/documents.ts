@@ -17,7 +17,7 @@ import type { Selectable } from 'kysely';
 import { newestFirst } from '../platform/database/paging';
 import type { Tables } from '../platform/database/tables';
 import { ApiError } from '../platform/errors';
-import { checkFileSize } from '../platform/media';
+import { uploadedBytes } from '../platform/media';
 import { mediaLink } from '../platform/mediaLinks';
 import type { Reader, Scope } from '../platform/scope';
 import { documentProcessing } from './documentProcessing';
@@ -73,10 +73,10 @@ export async function addDocument(
   if (!mimeType) {
     throw new ApiError(415, problem('document_type', 'Upload a .txt, .md or .pdf file.'));
   }
-  checkFileSize(Number(upload.headers['content-length'] ?? 0), DOCUMENT_LIMIT_MEGABYTES);
+  const bytes = uploadedBytes(upload, DOCUMENT_LIMIT_MEGABYTES);
 
   const { media } = scope.services;
-  const draft = await media.receive(scope.business.id, upload, DOCUMENT_LIMIT_MEGABYTES);
+  const draft = await media.receive(scope.business.id, bytes, DOCUMENT_LIMIT_MEGABYTES);
   const storageKey = await media.keep(draft, extension.slice(1));
   let row: DocumentRow | undefined;
   try {

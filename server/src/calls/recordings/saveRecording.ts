@@ -12,6 +12,11 @@ export const recordingRemoval: Job<{ keys: string[] }> = {
   },
 };
 
+async function recordedKey({ db }: Scope, externalId: string): Promise<string | null> {
+  const call = db.selectFrom('calls').select('recordingKey').where('externalId', '=', externalId);
+  return (await call.executeTakeFirst())?.recordingKey ?? null;
+}
+
 /** Gives a call its recording, before or after its report, in place of any that it had. */
 export async function saveRecording(
   scope: Scope,
@@ -33,6 +38,10 @@ export async function saveRecording(
     });
     keptKey = call.recordingKey;
     return { id: call.id };
+  } catch (error) {
+    // A commit can succeed and its answer be lost. While that cannot be ruled out, the file stays.
+    keptKey = await recordedKey(scope, externalId).catch(() => key);
+    throw error;
   } finally {
     if (keptKey !== key) await scope.services.media.remove(key);
   }

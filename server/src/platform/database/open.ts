@@ -16,7 +16,7 @@ async function migrate({ db, engine }: Database): Promise<void> {
 }
 
 /** With another key, every sign-in would end and stored credentials would be unreadable. */
-async function checkKeyFingerprint(db: Db, secrets: Secrets): Promise<void> {
+export async function checkKeyFingerprint(db: Db, secrets: Secrets): Promise<void> {
   const fact = { name: 'keyFingerprint', value: secrets.sign('fingerprint', '') };
   await db
     .insertInto('serverFacts')
@@ -33,6 +33,14 @@ async function checkKeyFingerprint(db: Db, secrets: Secrets): Promise<void> {
   }
 }
 
+function openDataFile(file: string, listener: BroadcastListener): Database {
+  try {
+    return openSqlite(file, listener);
+  } catch (error) {
+    throw new SetupError(`${file} cannot be opened: ${(error as Error).message}`);
+  }
+}
+
 export async function openDatabase(
   config: Config,
   secrets: Secrets,
@@ -42,7 +50,7 @@ export async function openDatabase(
     ? await openPostgres(config.DATABASE_URL, listener).catch((error: NodeJS.ErrnoException) => {
         throw new SetupError(`DATABASE_URL cannot be opened: ${error.message || error.code}`);
       })
-    : openSqlite(join(config.DATA_DIR, SQLITE_FILE), listener);
+    : openDataFile(join(config.DATA_DIR, SQLITE_FILE), listener);
   try {
     await migrate(database);
     await checkKeyFingerprint(database.db, secrets);

@@ -17,6 +17,7 @@ import type { Tables } from './tables';
 
 export const SQLITE_FILE = 'receptionist.sqlite';
 
+const ALL_PAGES = 0x7fffffff;
 const MOST_CACHED_STATEMENTS = 500;
 // The word TEXT gives the column text affinity.
 const JSON_TYPE = 'json text';
@@ -84,6 +85,15 @@ function dialectFor(connection: BetterSqlite.Database): SqliteDialect {
     }
   }
   return new WriterDialect(config);
+}
+
+/** Copies a database that is in use, as it stands at one moment. */
+export async function copySqlite(file: string, copy: string): Promise<void> {
+  const connection = new BetterSqlite(file, { fileMustExist: true });
+  closeSync(openSync(copy, 'a', 0o600));
+  // In several steps, every write by the server would start the copy over.
+  const progress = () => ALL_PAGES;
+  await connection.backup(copy, { progress }).finally(() => connection.close());
 }
 
 export function openSqlite(file: string, listener: BroadcastListener): Database {

@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
+import { MINUTE_MS } from '@receptionist/contract';
 import fastify, { type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
@@ -9,9 +10,24 @@ import { version } from '../../../../package.json';
 import type { Config } from '../config';
 import { notFound } from '../errors';
 import { JSON_LIMIT_MEGABYTES, sendFailure } from './failures';
+import { logOptions } from './logs';
 import { applyContractSchemas } from './validation';
 
 const bearer = { type: 'http', scheme: 'bearer' } as const;
+
+const SLOWEST_UPLOAD_MS = 30 * MINUTE_MS;
+const SHUTDOWN_GRACE_MS = 20_000;
+const IDLE_CHECK_MS = 50;
+
+/** Node would keep a connection alive after its last reply, and wait for a stalled one for ever. */
+function releaseConnections({ server }: FastifyInstance): void {
+  const idle = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS).unref();
+  const stalled = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  server.once('close', () => {
+    clearInterval(idle);
+    clearTimeout(stalled);
+  });
+}
 
 /** The HTTP server with everything but the product's routes. */
 export async function createHttpApp(config: Config): Promise<FastifyInstance> {
@@ -21,13 +37,10 @@ export async function createHttpApp(config: Config): Promise<FastifyInstance> {
     routerOptions: { maxParamLength: 2000 },
     frameworkErrors: sendFailure,
     logController: new LogController({ disableRequestLogging: true }),
-    logger: {
-      level: config.LOG_LEVEL,
-      serializers: {
-        // A database error's other properties quote the row's values.
-        err: ({ name, code, message, stack = '' }) => ({ type: name, code, message, stack }),
-      },
-    },
+    logger: logOptions(config),
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    // A request that arrives on an open connection during shutdown is still answered.
+    return503OnClosing: false,
   });
   // Addresses hold searches, numbers and signatures, so the log gets only the route's pattern.
   app.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
@@ -39,6 +52,7 @@ export async function createHttpApp(config: Config): Promise<FastifyInstance> {
     });
     done();
   });
+  app.addHook('preClose', async () => releaseConnections(app));
   app.setErrorHandler(sendFailure);
   app.setNotFoundHandler((request, reply) => sendFailure(notFound(), request, reply));
   applyContractSchemas(app);

@@ -7,7 +7,7 @@ export const JSON_LIMIT_MEGABYTES = 2;
 
 // A full disk, a busy or restarting database, or a lost connection to it: all pass without a restart.
 const PASSING_CODES =
-  /^(ENOSPC|EDQUOT|ECONNREFUSED|ECONNRESET|EPIPE|SQLITE_(FULL|IOERR|BUSY).*|08...|53...|57P0.)$/;
+  /^(ENOSPC|EDQUOT|EFBIG|ECONN.*|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_(FULL|IOERR|BUSY).*|08...|53...|57P0.)$/;
 const PASSING_MESSAGES =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
 

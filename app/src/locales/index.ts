@@ -12,6 +12,11 @@ import { initReactI18next } from 'react-i18next';
 import { formatMoney } from '../utils/money';
 import { de } from './de';
 import { en } from './en';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
+import nl from './nl.json';
+import pt from './pt.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -33,7 +38,15 @@ void i18n.use(initReactI18next).init({
   initAsync: false,
   lng: deviceLanguage(),
   fallbackLng: 'en',
-  resources: { en: { translation: en }, de: { translation: de } },
+  resources: {
+    en: { translation: en },
+    de: { translation: de },
+    es: { translation: es },
+    fr: { translation: fr },
+    it: { translation: it },
+    nl: { translation: nl },
+    pt: { translation: pt },
+  },
   interpolation: { escapeValue: false },
 });
 

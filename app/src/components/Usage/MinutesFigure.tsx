@@ -15,9 +15,11 @@ export function MinutesFigure({ used, included, stacked }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const maxFontSizeMultiplier = stacked ? 1 : 1.4;
+  // Four large digits would run into the arc.
+  const isLarge = stacked && used < 1000;
   return (
     <Text
-      variant={stacked ? 'reading' : 'figure'}
+      variant={isLarge ? 'reading' : 'figure'}
       centered={stacked}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
     >

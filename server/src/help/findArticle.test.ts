@@ -2,6 +2,19 @@ import { languages } from '@receptionist/contract';
 import { expect, test } from 'vitest';
 import { findArticle } from './findArticle';
 import { libraries } from './libraries';
+import tuning from './testing/tuningQuestions.json';
+
+test.each(Object.keys(tuning))(
+  'the model-written tuning questions keep their score in %s',
+  (language) => {
+    const { questions, offTopic } = tuning[language];
+    const missed = questions.filter(
+      ({ question, article }) => findArticle(language, question) !== article,
+    );
+    expect(missed.length, JSON.stringify(missed)).toBeLessThanOrEqual(questions.length / 5);
+    expect(offTopic.filter((question) => findArticle(language, question))).toEqual([]);
+  },
+);
 
 test.each(languages)("each article's first question finds it in %s", (language) => {
   const asked = Object.entries(libraries[language].articles).map(([id, { asks }]) => [
@@ -13,6 +26,7 @@ test.each(languages)("each article's first question finds it in %s", (language) 
 
 test.each([
   ['en', 'how do i cancell my subscripton', 'cancel'],
+  ['en', 'reciept', 'invoices'],
   ['en', 'notifcations', 'notifications'],
   ['de', 'OEFFNUNGSZEITEN ändern', 'hours'],
   ['fr', 'ecouter un enregistement', 'recordings'],

@@ -4,8 +4,15 @@ import { type ArticleId, type HelpLibrary, libraries } from './libraries';
 
 type Finder = (question: string) => ArticleId | undefined;
 
-const FIELD_WEIGHTS = { terms: 3, asks: 1, answer: 0.3 };
+const FIELD_WEIGHTS = { keywords: 6, terms: 3, asks: 1, answer: 0.3 };
 const SHORTEST_CORRECTED_WORD = 6;
+
+/** The commonest typo, which an edit distance counts as two. */
+function withNeighboursSwapped(word: string): string[] {
+  return [...word.slice(1)].map(
+    (next, at) => word.slice(0, at) + next + word[at] + word.slice(at + 2),
+  );
+}
 
 /** Reads a text as the stems of the words that carry its meaning, with typos corrected. */
 function stemsReader({
@@ -16,9 +23,9 @@ function stemsReader({
 }: HelpLibrary): (text: string) => string[] {
   const ignored = new Set(foldedWords(`${stopwords.join(' ')} ${fillers}`));
   const vocabulary = new Set<string>();
-  for (const { terms, asks, answer } of Object.values(articles)) {
-    foldedWords(terms).forEach((term) => ignored.delete(term));
-    foldedWords(`${terms} ${asks} ${answer}`).forEach((word) => vocabulary.add(word));
+  for (const { keywords, terms, asks, answer } of Object.values(articles)) {
+    foldedWords(`${keywords} ${terms}`).forEach((term) => ignored.delete(term));
+    foldedWords(`${keywords} ${terms} ${asks} ${answer}`).forEach((word) => vocabulary.add(word));
   }
 
   const knownStems = new Set([...vocabulary].map((word) => stem(word)));
@@ -27,6 +34,8 @@ function stemsReader({
   function corrected(word: string): string {
     if (word.length < SHORTEST_CORRECTED_WORD || ignored.has(word) || knownStems.has(stem(word)))
       return word;
+    const unswapped = withNeighboursSwapped(word).find((spelling) => vocabulary.has(spelling));
+    if (unswapped) return unswapped;
     const [nearest] = spellings.search(word, { fuzzy: 0.18, maxFuzzy: 2, prefix: true });
     return (nearest?.id as string | undefined) ?? word;
   }
@@ -45,21 +54,36 @@ function stemsReader({
 // MiniSearch multiplies by the number of matched words, which lets two common ones beat a telling one.
 const relevance = ({ score, queryTerms }: SearchResult): number => score / queryTerms.length;
 
+/** Pairs of neighbouring words, small ones too: "run out" and "take away" mean more than their parts. */
+function phrasesOf(text: string, { stem }: HelpLibrary): string[] {
+  const stems = foldedWords(text).map((word) => stem(word));
+  return stems.slice(1).map((second, at) => `${stems[at]} ${second}`);
+}
+
 function createFinder(library: HelpLibrary): Finder {
   const stemsOf = stemsReader(library);
   const index = new MiniSearch({ fields: Object.keys(FIELD_WEIGHTS), tokenize: stemsOf });
-  index.addAll(Object.entries(library.articles).map(([id, article]) => ({ id, ...article })));
+  const phrases = new MiniSearch({
+    fields: ['asks'],
+    tokenize: (text) => phrasesOf(text, library),
+  });
+  const articles = Object.entries(library.articles).map(([id, article]) => ({ id, ...article }));
+  index.addAll(articles);
+  phrases.addAll(articles);
 
   return (question) => {
+    const byPhrase = new Map(phrases.search(question).map((found) => [found.id, relevance(found)]));
+    const rank = (found: SearchResult) => relevance(found) + (byPhrase.get(found.id) ?? 0);
     const results = index
       .search(question, { boost: FIELD_WEIGHTS })
-      .sort((a, b) => relevance(b) - relevance(a));
+      .sort((a, b) => rank(b) - rank(a));
     const knownWords = new Set(results.flatMap(({ queryTerms }) => queryTerms)).size;
     const isMostlyKnown = knownWords * 2 > stemsOf(question).length;
     // One telling word is enough among familiar ones; "minutes to boil an egg" has only strangers beside it.
     const best = results.find(({ match }) => {
-      const tellingWords = Object.values(match).filter((fields) => fields.includes('terms')).length;
-      return tellingWords >= (isMostlyKnown ? 1 : 2);
+      const fields = Object.values(match).flat();
+      const tellingWords = fields.filter((field) => field === 'terms').length;
+      return fields.includes('keywords') || tellingWords >= (isMostlyKnown ? 1 : 2);
     });
     return best?.id as ArticleId | undefined;
   };

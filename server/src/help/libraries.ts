@@ -26,7 +26,9 @@ export type ArticleId = keyof typeof en.articles;
 interface Article {
   /** Ways of asking for it. */
   asks: string;
-  /** The words that mark a question as being about it. */
+  /** Words that hardly anyone would use about anything else, so that one settles it. */
+  keywords: string;
+  /** Everyday words that point to it. */
   terms: string;
   answer: string;
 }

@@ -1,5 +1,6 @@
 import { BILLING_KEPT_DAYS, DAY_MS, isSameName, problem } from '@receptionist/contract';
 import { issueFinalInvoice } from '../billing/lifecycle';
+import { giveUpGoogleAccess, googleRevocation } from '../booking/revocation';
 import type { Db } from '../platform/database/engine';
 import { invalidFields } from '../platform/errors';
 import type { Identity } from '../platform/http/identity';
@@ -23,7 +24,8 @@ export async function closeBusiness(writer: Writer, typedName: string): Promise<
   }
   await issueFinalInvoice(writer);
   // No waiting text, push or renewal is wanted any more.
-  await db.deleteFrom('jobs').execute();
+  await db.deleteFrom('jobs').where('kind', '!=', googleRevocation.kind).execute();
+  await giveUpGoogleAccess(writer);
   const members = await db.selectFrom('members').select('userId').execute();
   await deleteUsers(
     db,

@@ -5,6 +5,7 @@ import { seal } from '../platform/seal';
 import { consentExpired, finishConsent } from './googleConsent';
 import { calendarOf, CREDENTIALS_SEAL, credentialsOf, readLink, saveLink } from './link';
 import { type Credentials, NeedsReconnecting } from './providers/provider';
+import { giveUpGoogleAccess } from './revocation';
 
 function given(field: keyof CalendarChoice, value: string | undefined): string {
   if (value) return value;
@@ -81,8 +82,9 @@ export async function connect(
     ? chooseType(types, choice.appointmentTypeId, earlier?.appointmentTypeId)
     : null;
   const isHosted = provider === 'hosted';
-  await scope.write((writer) =>
-    saveLink(writer, {
+  await scope.write(async (writer) => {
+    if (provider !== 'google') await giveUpGoogleAccess(writer);
+    await saveLink(writer, {
       provider,
       appointmentTypeId,
       status: types && !appointmentTypeId ? 'disconnected' : 'connected',
@@ -91,8 +93,8 @@ export async function connect(
         : seal(scope.services.secrets, CREDENTIALS_SEAL, credentials),
       appointmentTypes: JSON.stringify(types ?? []),
       lastSyncAt: isHosted ? null : Date.now(),
-    }),
-  );
+    });
+  });
 }
 
 export function disconnect(scope: Scope): Promise<void> {
@@ -102,7 +104,8 @@ export function disconnect(scope: Scope): Promise<void> {
     appointmentTypeId: null,
     lastSyncAt: null,
   };
-  return scope.write((writer) =>
-    saveLink(writer, { ...forgotten, status: 'disconnected', appointmentTypes: '[]' }),
-  );
+  return scope.write(async (writer) => {
+    await giveUpGoogleAccess(writer);
+    await saveLink(writer, { ...forgotten, status: 'disconnected', appointmentTypes: '[]' });
+  });
 }

@@ -20,12 +20,13 @@ import { feedRoute } from './feed';
 import { beginConsent, googleCallbackRoute } from './googleConsent';
 import { holdExpiry, providerCancellation } from './jobs';
 import { describeLink, saveLink } from './link';
+import { googleRevocation } from './revocation';
 import { calendarSettings } from './settings';
 import { freeSlots } from './slots';
 
 export const booking: Area = {
   checkSettings: calendarSettings,
-  jobs: [holdExpiry, providerCancellation],
+  jobs: [holdExpiry, providerCancellation, googleRevocation],
   routes: [
     feedRoute,
     googleCallbackRoute,

@@ -85,3 +85,11 @@ export async function accessTokenFor(
   });
   return answer.as(z.object({ access_token: z.string() })).access_token;
 }
+
+export async function revokeToken(settings: CalendarSettings, token: string): Promise<void> {
+  const answer = await ask(settings, googleUrl(settings, 'oauth2.googleapis.com', '/revoke'), {
+    body: new URLSearchParams({ token }),
+  });
+  // 400 means that it has expired or was revoked already.
+  if (answer.status !== 400) answer.as(z.unknown());
+}

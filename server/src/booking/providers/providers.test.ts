@@ -1,5 +1,7 @@
 import {
   connectCalendar,
+  deleteBusiness,
+  disconnectCalendar,
   getCalendar,
   MINUTE_MS,
   SIGN_IN_RETURN_PATH,
@@ -43,6 +45,19 @@ async function connectTo(owner, provider) {
       : { provider, ...KEYS[provider], appointmentTypeId: 7 };
   return owner.call(connectCalendar, { body });
 }
+
+test.each([
+  ['disconnecting', 1, (owner) => owner.call(disconnectCalendar)],
+  ['choosing another calendar', 1, (owner) => connectTo(owner, 'calcom')],
+  ['deleting the account', 1, (owner) => owner.call(deleteBusiness, { body: owner.business })],
+  ['connecting Google again', 0, (owner) => connectTo(owner, 'google')],
+])("%s revokes %i of Google's tokens", async (_, revoked, change) => {
+  const owner = await server.openBusiness();
+  await connectTo(owner, 'google');
+  await change(owner);
+  await server.jobs.drain();
+  expect(state.revokedTokens).toHaveLength(revoked);
+});
 
 describe.each(['google', 'calcom', 'acuity'])('%s', (provider) => {
   let shop;

@@ -23,6 +23,7 @@ function freshState() {
       'revoked' | 'rateLimit' | 'timeout' | 'lostReply' | 'down' | 'unreadable' | undefined,
     grantedScopes: SCOPES,
     challenge: '',
+    revokedTokens: [],
   };
 }
 
@@ -37,6 +38,11 @@ function google(app, state) {
     return reply.redirect(
       `${query.redirect_uri}?${isRight ? 'code=4%2Fcode' : 'error=invalid_request'}&state=${query.state}`,
     );
+  });
+  app.post('/revoke', ({ body }, reply) => {
+    if (body.token !== 'google-refresh') return reply.code(400).send({ error: 'invalid_token' });
+    state.revokedTokens.push(body.token);
+    return {};
   });
   app.post('/token', ({ body }, reply) => {
     if (body.client_secret !== 'google-secret')

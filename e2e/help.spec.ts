@@ -28,3 +28,11 @@ test('a question that could not be sent stays in the box', async ({ page, owner 
   await expect(page.getByText("Couldn't reach the server")).toBeVisible();
   await expect(page.getByLabel('Your question')).toHaveValue('How do I export?');
 });
+
+test('leaving with a typed question asks first', async ({ page, owner }) => {
+  await openApp(page, owner, 'help');
+  await page.getByLabel('Your question').fill('How do I export?');
+  await page.getByLabel(/back$/i).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page.getByLabel('Your question')).toHaveValue('How do I export?');
+});

@@ -14,18 +14,16 @@ interface CardProps {
 function AppointmentCard({ booking: { start, end, note }, title, onPress }: CardProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const when = {
-    day: format.dayHeading(format.dateOf(start)),
-    start: format.time(start),
-    end: format.time(end),
-  };
   return (
     <Card onPress={onPress}>
       <Row>
         <Tile icon="calendar-outline" tone="green" />
         <Column gap="none" grow>
           <Text variant="cardTitle">{title}</Text>
-          <Text variant="detail">{t('booking.when', when)}</Text>
+          <Text variant="detail">{format.dayHeading(format.dateOf(start))}</Text>
+          <Text variant="detail">
+            {t('booking.when', { start: format.time(start), end: format.time(end) })}
+          </Text>
           {note ? (
             <Text variant="detail" color="secondary">
               {note}

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/Account';
 import { useApiAction } from '../../hooks/useApiAction';
 import { useOnline } from '../../hooks/useOnline';
+import { StaffNote } from '../Agent/StaffNote';
 import { Banner, OfflineNote, SelectField, SettingsRow, SwitchRow } from '../UI';
 import { LinkStatus } from './LinkStatus';
+import { NoHoursWarning } from './NoHoursWarning';
 import { ProviderControls } from './ProviderControls';
 
 export function BookingSettings({ link }: { link: CalendarLink }) {
@@ -19,7 +21,7 @@ export function BookingSettings({ link }: { link: CalendarLink }) {
   const lengthOf = (count: number) => t('common.minutes', { count });
   return (
     <>
-      {isAdmin && <OfflineNote />}
+      {isAdmin ? <OfflineNote /> : <StaffNote />}
       <SwitchRow
         label={t('booking.allow')}
         detail={t('booking.allowDetail')}
@@ -37,6 +39,7 @@ export function BookingSettings({ link }: { link: CalendarLink }) {
       )}
       {bookingEnabled && isAdmin && (
         <>
+          {link.status === 'connected' && <NoHoursWarning />}
           <ProviderControls link={link} />
           <SelectField
             label={t('booking.slotLength')}

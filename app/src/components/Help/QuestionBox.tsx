@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, fonts, radius, space, surfaces, TOUCH_TARGET } from '../../constants/theme';
-import { IconButton, Row } from '../UI';
+import { DiscardGuard, IconButton, Row } from '../UI';
 
 interface Props {
   disabled: boolean;
@@ -39,6 +39,7 @@ export function QuestionBox({ disabled, onAsk }: Props) {
         disabled={!canSend}
         onPress={send}
       />
+      <DiscardGuard when={text.trim() !== ''} />
     </Row>
   );
 }

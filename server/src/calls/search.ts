@@ -96,9 +96,9 @@ async function isCommon({ db }: Reader, matches: Expression<SqlBool>): Promise<b
  */
 export async function searchCondition(
   reader: Reader,
-  typed = '',
+  typed?: string,
 ): Promise<Expression<SqlBool> | undefined> {
-  const query = termQuery(reader, typed);
+  const query = typed ? termQuery(reader, typed) : [];
   if (query.length === 0) return undefined;
   const { callIndex } = reader.services.engine;
   const matches = callIndex.matches(query);

@@ -17,6 +17,7 @@ import {
   PrimitiveValueListNode,
   ReferenceNode,
   type RootOperationNode,
+  SelectionNode,
   type SelectQueryNode,
   TableNode,
   type UpdateQueryNode,
@@ -48,6 +49,10 @@ const LEAVES = new Set<OperationNodeKind>([
   'ValueNode',
 ]);
 
+function isPlain(node: OperationNode): boolean {
+  return LEAVES.has(SelectionNode.is(node) ? node.selection.kind : node.kind);
+}
+
 class BusinessFilter extends OperationNodeTransformer {
   private businessId = '';
 
@@ -59,7 +64,7 @@ class BusinessFilter extends OperationNodeTransformer {
 
   // The inherited one also freezes each node and keeps a stack of them.
   override transformNode<Node extends OperationNode | undefined>(node: Node): Node {
-    return !node || LEAVES.has(node.kind) ? node : this.transformNodeImpl(node);
+    return !node || isPlain(node) ? node : this.transformNodeImpl(node);
   }
 
   private ownershipOf(source: OperationNode): OperationNode | undefined {

@@ -1,6 +1,8 @@
 import { idSchema, type Page, type PageQuery, problem } from '@receptionist/contract';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { DynamicModule, type SelectQueryBuilder, sql } from 'kysely';
 import { invalidFields } from '../errors';
+
+const dynamic = new DynamicModule();
 
 export interface PageKey {
   position: number;
@@ -37,13 +39,13 @@ export async function newestFirst<
   { cursor, limit }: PageQuery,
   toItem: (row: Row) => Item,
 ): Promise<Page<Item>> {
-  const position = sql.ref(`${order.table}.${order.column}`);
-  const id = sql.ref(`${order.table}.id`);
+  const position = dynamic.ref(`${order.table}.${order.column}`);
+  const id = dynamic.ref(`${order.table}.id`);
   const direction = order.direction ?? 'desc';
-  const beyond = sql.raw(direction === 'desc' ? '<' : '>');
   const after = cursor ? readCursor(cursor) : undefined;
+  const beyond = direction === 'desc' ? '<' : '>';
   const rest = after
-    ? query.where(sql<boolean>`(${position}, ${id}) ${beyond} (${after.position}, ${after.id})`)
+    ? query.where(({ refTuple }) => refTuple(position, id), beyond, sql<never>`(${after.position}, ${after.id})`)
     : query;
   const rows = (await rest
     .orderBy(position, direction)

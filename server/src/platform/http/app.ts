@@ -1,3 +1,5 @@
+import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import staticFiles from '@fastify/static';
@@ -5,7 +7,7 @@ import swagger from '@fastify/swagger';
 import { MINUTE_MS } from '@receptionist/contract';
 import fastify, { type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
+import helmet, { type HelmetOptions } from 'helmet';
 import { version } from '../../../../package.json';
 import type { Config } from '../config';
 import { notFound } from '../errors';
@@ -27,6 +29,13 @@ function releaseConnections({ server }: FastifyInstance): void {
     clearInterval(idle);
     clearTimeout(stalled);
   });
+}
+
+/** Fastify's own Helmet plugin would work these out anew for every request. */
+function helmetHeaders(options: HelmetOptions): OutgoingHttpHeaders {
+  const response = new ServerResponse(new IncomingMessage(new Socket()));
+  helmet(options)(response.req, response, () => undefined);
+  return { ...response.getHeaders() };
 }
 
 /** The HTTP server with everything but the product's routes. */
@@ -58,8 +67,7 @@ export async function createHttpApp(config: Config): Promise<FastifyInstance> {
   applyContractSchemas(app);
 
   const isHttps = config.PUBLIC_URL?.startsWith('https:') ?? false;
-  // Fastify's own Helmet plugin would work these headers out anew for every request.
-  const setSecurityHeaders = helmet({
+  const securityHeaders = helmetHeaders({
     // The Expo development server is another origin, and plays recordings from this one.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     strictTransportSecurity: isHttps,
@@ -71,9 +79,10 @@ export async function createHttpApp(config: Config): Promise<FastifyInstance> {
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(securityHeaders);
+    done();
+  });
   // Any origin may call: the API trusts bearer tokens, never cookies.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 3600 });
   await app.register(rateLimit, { global: false });

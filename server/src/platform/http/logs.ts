@@ -15,10 +15,23 @@ export function describeError({ name, code, message = '', stack = '' }: Error & 
   return { type: name, code, message: withoutData(message), stack: frames.join('\n') };
 }
 
+let heldLines = '';
+
+/** Under load, one turn of the event loop logs many lines. They share one system call. */
+function writeSoon(line: string): void {
+  if (heldLines === '') {
+    setImmediate(() => {
+      process.stdout.write(heldLines);
+      heldLines = '';
+    });
+  }
+  heldLines += line;
+}
+
 export function logOptions({ LOG_LEVEL }: Config): FastifyServerOptions['logger'] {
   return {
     level: LOG_LEVEL,
-    stream: process.stdout,
+    stream: { write: writeSoon },
     serializers: { err: describeError, req: ({ method }) => ({ method }) },
     hooks: {
       // Fastify's own warnings quote the request's address, and an error logged alone lends its message.

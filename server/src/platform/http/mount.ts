@@ -78,15 +78,8 @@ function addRoute(
       const { params, query, body } = request;
       const newId = creates ? newIdFor(platform, request) : undefined;
       reply.code(creates ? 201 : 200).header('cache-control', 'no-store');
-      const result = await route.handle({
-        ...request.granted,
-        params,
-        query,
-        body,
-        request,
-        reply,
-        newId,
-      });
+      const context = { params, query, body, request, reply, newId };
+      const result = await route.handle(Object.assign(context, request.granted));
       return reply.sent || route.endpoint.reply ? result : reply.code(204).send();
     },
   });

@@ -1,4 +1,4 @@
-import type { Outcome } from '@receptionist/contract';
+import { localDate, type Outcome } from '@receptionist/contract';
 import type { Writer } from '../platform/scope';
 import type { CallChange } from './callChanges';
 import { isListed } from './mergeReport';
@@ -28,7 +28,7 @@ export async function addToDays({ db }: Writer, totals: DayTotal[]): Promise<voi
 }
 
 /** What the changes add to each day, after taking back what their calls added before. */
-export function dayDifferences(changes: CallChange[]): DayTotal[] {
+export function dayDifferences(changes: CallChange[], timeZone: string): DayTotal[] {
   const totals = new Map<string, DayTotal>();
   for (const { before, after } of changes) {
     for (const [call, sign] of [
@@ -36,7 +36,8 @@ export function dayDifferences(changes: CallChange[]): DayTotal[] {
       [after, 1],
     ] as const) {
       if (!isListed(call)) continue;
-      const { localDate: date, outcome } = call;
+      const { outcome } = call;
+      const date = localDate(call.startedAt, timeZone);
       const total = totals.get(date + outcome) ?? { date, outcome, calls: 0, minutes: 0 };
       total.calls += sign;
       total.minutes += sign * call.billedMinutes;

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { billedMinutes, type CheckedReport, localDate, type Outcome } from '@receptionist/contract';
+import { billedMinutes, type CheckedReport, type Outcome } from '@receptionist/contract';
 import type { BusinessRow } from '../platform/database/tables';
 import type { CallRow } from '../platform/database/tables/calls';
 import { isWithheldName, readLineNumber } from './callerNumber';
 
 export type ListedCall = CallRow & {
   startedAt: number;
-  localDate: string;
   durationSec: number;
   outcome: Outcome;
 };
@@ -22,7 +21,6 @@ export function blankCall(externalId: string): CallRow {
     externalId,
     listed: false,
     startedAt: null,
-    localDate: null,
     durationSec: null,
     billedMinutes: 0,
     notBilledMinutes: 0,
@@ -70,7 +68,7 @@ function impliedOutcome({ message, durationSec }: CallRow): Outcome {
 export function mergeReport(
   call: CallRow,
   report: CheckedReport,
-  { region, timeZone }: Pick<BusinessRow, 'region' | 'timeZone'>,
+  { region }: Pick<BusinessRow, 'region'>,
 ): CallRow {
   const { transferredTo } = report;
   const merged: CallRow = {
@@ -88,7 +86,6 @@ export function mergeReport(
   return {
     ...merged,
     listed: true,
-    localDate: localDate(merged.startedAt, timeZone),
     billedMinutes: billedMinutes(merged.durationSec),
     outcome: merged.reportedOutcome ?? impliedOutcome(merged),
     messageId: merged.messageId ?? (merged.message ? randomUUID() : null),

@@ -75,7 +75,7 @@ export async function applyChanges(
   const changes = planned.filter(changesAnything);
   await countMinutes(writer, changes, options);
   await saveCalls(writer, changes);
-  await addToDays(writer, dayDifferences(changes));
+  await addToDays(writer, dayDifferences(changes, writer.business.timeZone));
   await syncMessages(writer, changes);
   await indexCalls(writer, changes);
   return changes;

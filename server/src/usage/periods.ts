@@ -87,24 +87,32 @@ export async function addToLedger({ db }: Writer, days: PeriodDay[]): Promise<vo
     .execute();
 }
 
-async function daysFromCalls(reader: Reader, period: PeriodRow): Promise<PeriodDay[]> {
+/** Each of the business's days that has a call between two instants, with a query for those calls. */
+export async function* daysWithCalls(reader: Reader, startsAt: number, endsAt: number) {
   const { timeZone } = reader.business;
-  const free = sql<number>`case when "startedAt" < ${firstChargedInstant(reader, period)}
-    then "billedMinutes" else "notBilledMinutes" end`;
-  const days: PeriodDay[] = [];
-  for (let from = period.startsAt; ;) {
-    const first = await callsBetween(reader, from, period.endsAt)
+  for (let from = startsAt; ;) {
+    const first = await callsBetween(reader, from, endsAt)
       .select('startedAt')
       .orderBy('startedAt')
       .limit(1)
       .$narrowType<{ startedAt: number }>()
       .executeTakeFirst();
-    if (!first) return days;
+    if (!first) return;
     const date = localDate(first.startedAt, timeZone);
     // Where clocks went back across midnight, a date returns after its end.
     const midnight = Math.max(startOfDay(addDays(date, 1), timeZone), first.startedAt + 1);
-    const until = Math.min(midnight, period.endsAt);
-    const totals = await callsBetween(reader, from, until)
+    const until = Math.min(midnight, endsAt);
+    yield { date, calls: callsBetween(reader, from, until) };
+    from = until;
+  }
+}
+
+async function daysFromCalls(reader: Reader, period: PeriodRow): Promise<PeriodDay[]> {
+  const free = sql<number>`case when "startedAt" < ${firstChargedInstant(reader, period)}
+    then "billedMinutes" else "notBilledMinutes" end`;
+  const days: PeriodDay[] = [];
+  for await (const { date, calls } of daysWithCalls(reader, period.startsAt, period.endsAt)) {
+    const totals = await calls
       .select(({ fn }) => [
         fn.countAll<number>().as('calls'),
         fn.sum<number>('billedMinutes').as('minutes'),
@@ -112,8 +120,8 @@ async function daysFromCalls(reader: Reader, period: PeriodRow): Promise<PeriodD
       ])
       .executeTakeFirstOrThrow();
     days.push({ periodId: period.id, date, ...totals });
-    from = until;
   }
+  return days;
 }
 
 /** Totals a period and its days anew from the stored calls, after its bounds or the zone have changed. */

@@ -14,7 +14,6 @@ export const calls: MigrationStep = async (db, engine) => {
     .addColumn('externalId', 'text', required)
     .addColumn('listed', 'boolean', startsAs(false))
     .addColumn('startedAt', 'bigint')
-    .addColumn('localDate', 'text')
     .addColumn('durationSec', 'integer')
     .addColumn('billedMinutes', 'integer', startsAs(0))
     .addColumn('notBilledMinutes', 'integer', startsAs(0))

@@ -9,7 +9,6 @@ export interface CallTables {
     /** True once `startedAt` and `durationSec` are both known. Only then is a call shown and counted. */
     listed: Generated<boolean>;
     startedAt: number | null;
-    localDate: string | null;
     durationSec: number | null;
     billedMinutes: Generated<number>;
     /** The part of `billedMinutes` that is free because it was reported late or is too old. */

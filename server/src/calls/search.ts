@@ -1,5 +1,5 @@
 import { foldedWords, type ReportedTurn } from '@receptionist/contract';
-import { type Expression, sql, type SqlBool } from 'kysely';
+import type { Expression, SqlBool } from 'kysely';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { TermQuery } from '../platform/database/callIndex/types';
 import type { CallRow } from '../platform/database/tables/calls';

@@ -45,7 +45,11 @@ export async function newestFirst<
   const after = cursor ? readCursor(cursor) : undefined;
   const beyond = direction === 'desc' ? '<' : '>';
   const rest = after
-    ? query.where(({ refTuple }) => refTuple(position, id), beyond, sql<never>`(${after.position}, ${after.id})`)
+    ? query.where(
+        ({ refTuple }) => refTuple(position, id),
+        beyond,
+        sql<never>`(${after.position}, ${after.id})`,
+      )
     : query;
   const rows = (await rest
     .orderBy(position, direction)

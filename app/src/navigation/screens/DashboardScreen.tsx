@@ -24,7 +24,7 @@ export function DashboardScreen() {
     <TabPage
       title={t('tabs.Dashboard')}
       scrollRef={page}
-      onPull={({ hasCalls }) => refreshAfter('call', 'message', 'usage', 'billing')}
+      onPull={() => refreshAfter('call', 'message', 'usage', 'billing')}
     >
       <Notices notices={notices} />
       <Loaded query={usage} shape={[248, 76, 240]}>

@@ -5,6 +5,7 @@ import { type ArticleId, type HelpLibrary, libraries } from './libraries';
 type Finder = (question: string) => ArticleId | undefined;
 
 const FIELD_WEIGHTS = { keywords: 6, terms: 3, asks: 1, answer: 0.3 };
+const SAMPLE_WEIGHT = 0.6;
 const SHORTEST_CORRECTED_WORD = 6;
 
 /** The commonest typo, which an edit distance counts as two. */
@@ -54,36 +55,63 @@ function stemsReader({
 // MiniSearch multiplies by the number of matched words, which lets two common ones beat a telling one.
 const relevance = ({ score, queryTerms }: SearchResult): number => score / queryTerms.length;
 
-/** Pairs of neighbouring words, small ones too: "run out" and "take away" mean more than their parts. */
+/** Every word and each pair of neighbours, small ones too: "run out" and "turn off" mean more than their parts. */
 function phrasesOf(text: string, { stem }: HelpLibrary): string[] {
   const stems = foldedWords(text).map((word) => stem(word));
-  return stems.slice(1).map((second, at) => `${stems[at]} ${second}`);
+  return [...new Set([...stems, ...stems.slice(1).map((second, at) => `${stems[at]} ${second}`)])];
+}
+
+/** For each article, its sample question that is worded most like the one asked. */
+function sampleMatcher(
+  library: HelpLibrary,
+): (question: string) => Map<string, { score: number; shared: number }> {
+  const samples = new MiniSearch({
+    fields: ['text'],
+    storeFields: ['article'],
+    tokenize: (text) => phrasesOf(text, library),
+  });
+  for (const [article, { asks }] of Object.entries(library.articles)) {
+    samples.addAll(
+      asks.split(/(?<=[?.]) /).map((text, at) => ({ id: `${article} ${at}`, article, text })),
+    );
+  }
+  return (question) => {
+    const { length } = phrasesOf(question, library);
+    const worstFirst = samples.search(question).sort((a, b) => relevance(a) - relevance(b));
+    return new Map(
+      worstFirst.map((found) => [
+        found.article,
+        { score: relevance(found), shared: found.queryTerms.length / length },
+      ]),
+    );
+  };
 }
 
 function createFinder(library: HelpLibrary): Finder {
   const stemsOf = stemsReader(library);
+  const matchSamples = sampleMatcher(library);
   const index = new MiniSearch({ fields: Object.keys(FIELD_WEIGHTS), tokenize: stemsOf });
-  const phrases = new MiniSearch({
-    fields: ['asks'],
-    tokenize: (text) => phrasesOf(text, library),
-  });
-  const articles = Object.entries(library.articles).map(([id, article]) => ({ id, ...article }));
-  index.addAll(articles);
-  phrases.addAll(articles);
+  index.addAll(Object.entries(library.articles).map(([id, article]) => ({ id, ...article })));
 
   return (question) => {
-    const byPhrase = new Map(phrases.search(question).map((found) => [found.id, relevance(found)]));
-    const rank = (found: SearchResult) => relevance(found) + (byPhrase.get(found.id) ?? 0);
+    const samples = matchSamples(question);
+    const rank = (found: SearchResult) =>
+      relevance(found) + SAMPLE_WEIGHT * (samples.get(found.id)?.score ?? 0);
     const results = index
       .search(question, { boost: FIELD_WEIGHTS })
       .sort((a, b) => rank(b) - rank(a));
     const knownWords = new Set(results.flatMap(({ queryTerms }) => queryTerms)).size;
     const isMostlyKnown = knownWords * 2 > stemsOf(question).length;
     // One telling word is enough among familiar ones; "minutes to boil an egg" has only strangers beside it.
-    const best = results.find(({ match }) => {
+    const best = results.find(({ id, match }) => {
       const fields = Object.values(match).flat();
       const tellingWords = fields.filter((field) => field === 'terms').length;
-      return fields.includes('keywords') || tellingWords >= (isMostlyKnown ? 1 : 2);
+      const isLikeSample = (samples.get(id)?.shared ?? 0) >= 0.5;
+      return (
+        fields.includes('keywords') ||
+        tellingWords >= 2 ||
+        (isMostlyKnown && (tellingWords === 1 || isLikeSample))
+      );
     });
     return best?.id as ArticleId | undefined;
   };

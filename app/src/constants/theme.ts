@@ -81,3 +81,15 @@ export const surfaces = {
   },
   floating: { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.2)' },
 } as const satisfies Record<string, ViewStyle>;
+
+/** Its container shows the focus, so the browser's own ring is off. */
+export const textInput = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: TOUCH_TARGET,
+  fontFamily: fonts.regular,
+  fontSize: 16,
+  color: colors.ink,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+} as const satisfies TextStyle;

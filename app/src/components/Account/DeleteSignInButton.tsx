@@ -1,9 +1,7 @@
 import { deleteMe } from '@receptionist/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiAction } from '../../hooks/useApiAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useOnline } from '../../hooks/useOnline';
-import { describeFailure } from '../../services/failure';
 import { endSession } from '../../services/session';
 import { showToast } from '../../services/toast';
 import { Button, ConfirmDialog } from '../UI';
@@ -12,12 +10,8 @@ import { Button, ConfirmDialog } from '../UI';
 export function DeleteSignInButton({ kind }: { kind: 'destructive' | 'text' }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const [isAsking, setAsking] = useState(false);
-  const [problem, setProblem] = useState<string>();
-  const deletion = useApiAction(deleteMe, {
-    onDone: () => endSession().then(() => showToast(t('deleteAccount.signIn.done'))),
-    onFailed: (error) => setProblem(describeFailure(error)),
-  });
+  const onDone = () => endSession().then(() => showToast(t('deleteAccount.signIn.done')));
+  const deletion = useConfirmedAction(deleteMe, {}, { onDone });
   return (
     <>
       <Button
@@ -25,22 +19,16 @@ export function DeleteSignInButton({ kind }: { kind: 'destructive' | 'text' }) {
         compact={kind === 'text'}
         label={t('deleteAccount.signIn.action')}
         disabled={!isOnline}
-        onPress={() => setAsking(true)}
+        onPress={deletion.ask}
       />
-      {isAsking && (
+      {deletion.dialog && (
         <ConfirmDialog
           icon="trash-outline"
           title={t('deleteAccount.signIn.question')}
           text={t('deleteAccount.final')}
           confirmLabel={t('common.delete')}
           destructive
-          busy={deletion.isPending}
-          problem={problem}
-          onConfirm={() => deletion.mutate({})}
-          onClose={() => {
-            setAsking(false);
-            setProblem(undefined);
-          }}
+          {...deletion.dialog}
         />
       )}
     </>

@@ -1,10 +1,8 @@
 import { removeMember, type Teammate } from '@receptionist/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/Account';
-import { useApiAction } from '../../hooks/useApiAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useOnline } from '../../hooks/useOnline';
-import { describeFailure } from '../../services/failure';
 import { Card, ConfirmDialog, IconButton } from '../UI';
 import { Person } from './Person';
 
@@ -12,12 +10,7 @@ export function TeammateCard({ teammate: { id, name, email, role } }: { teammate
   const { t } = useTranslation();
   const { member, isAdmin } = useAccount();
   const isOnline = useOnline();
-  const [isAsking, setAsking] = useState(false);
-  const [problem, setProblem] = useState<string>();
-  const removal = useApiAction(removeMember, {
-    refreshes: ['team'],
-    onFailed: (error) => setProblem(describeFailure(error)),
-  });
+  const removal = useConfirmedAction(removeMember, { params: { id } }, { refreshes: ['team'] });
   return (
     <Card>
       <Person
@@ -29,24 +22,18 @@ export function TeammateCard({ teammate: { id, name, email, role } }: { teammate
             icon="person-remove-outline"
             label={t('team.removeName', { name })}
             disabled={!isOnline}
-            onPress={() => setAsking(true)}
+            onPress={removal.ask}
           />
         )}
       </Person>
-      {isAsking && (
+      {removal.dialog && (
         <ConfirmDialog
           icon="person-remove-outline"
           title={t('team.removeQuestion', { name })}
           text={t('team.removeText')}
           confirmLabel={t('team.remove')}
           destructive
-          busy={removal.isPending}
-          problem={problem}
-          onConfirm={() => removal.mutate({ params: { id } })}
-          onClose={() => {
-            setAsking(false);
-            setProblem(undefined);
-          }}
+          {...removal.dialog}
         />
       )}
     </Card>

@@ -1,9 +1,7 @@
 import { deleteTransferRule, type TransferRule } from '@receptionist/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiAction } from '../../hooks/useApiAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useOnline } from '../../hooks/useOnline';
-import { describeFailure } from '../../services/failure';
 import { Button, ConfirmDialog } from '../UI';
 
 interface Props {
@@ -14,35 +12,27 @@ interface Props {
 export function DeleteRuleButton({ rule, onDeleted }: Props) {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const [isAsking, setAsking] = useState(false);
-  const [problem, setProblem] = useState<string>();
-  const deletion = useApiAction(deleteTransferRule, {
-    refreshes: ['settings'],
-    onDone() {
-      setAsking(false);
-      onDeleted();
-    },
-    onFailed: (error) => setProblem(describeFailure(error)),
-  });
+  const deletion = useConfirmedAction(
+    deleteTransferRule,
+    { params: { id: rule.id } },
+    { refreshes: ['settings'], onDone: onDeleted },
+  );
   return (
     <>
       <Button
         kind="destructive"
         label={t('rules.delete')}
         disabled={!isOnline}
-        onPress={() => setAsking(true)}
+        onPress={deletion.ask}
       />
-      {isAsking && (
+      {deletion.dialog && (
         <ConfirmDialog
           destructive
           icon="trash-outline"
           title={t('rules.deleteTitle')}
           text={t('rules.deleteText', { name: rule.name })}
           confirmLabel={t('common.delete')}
-          busy={deletion.isPending}
-          problem={problem}
-          onConfirm={() => deletion.mutate({ params: { id: rule.id } })}
-          onClose={() => setAsking(false)}
+          {...deletion.dialog}
         />
       )}
     </>

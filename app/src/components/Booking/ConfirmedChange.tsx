@@ -1,8 +1,6 @@
 import type { disconnectCalendar, replaceFeedAddress } from '@receptionist/contract';
-import { useState } from 'react';
-import { useApiAction } from '../../hooks/useApiAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useOnline } from '../../hooks/useOnline';
-import { describeFailure } from '../../services/failure';
 import { Button, ConfirmDialog } from '../UI';
 
 interface Props {
@@ -14,34 +12,19 @@ interface Props {
 
 /** A change to the link that cannot be undone, so it asks first. */
 export function ConfirmedChange({ endpoint, label, title, text }: Props) {
-  const [isAsking, setAsking] = useState(false);
   const isOnline = useOnline();
-  const close = () => setAsking(false);
-  const change = useApiAction(endpoint, {
-    refreshes: ['booking'],
-    onDone: close,
-    onFailed: () => undefined,
-  });
+  const change = useConfirmedAction(endpoint, {}, { refreshes: ['booking'] });
   return (
     <>
-      <Button
-        compact
-        kind="text"
-        label={label}
-        disabled={!isOnline}
-        onPress={() => setAsking(true)}
-      />
-      {isAsking && (
+      <Button compact kind="text" label={label} disabled={!isOnline} onPress={change.ask} />
+      {change.dialog && (
         <ConfirmDialog
           icon="calendar-outline"
           title={title}
           text={text}
           confirmLabel={label}
           destructive
-          busy={change.isPending}
-          problem={change.error ? describeFailure(change.error) : undefined}
-          onConfirm={() => change.mutate({})}
-          onClose={close}
+          {...change.dialog}
         />
       )}
     </>

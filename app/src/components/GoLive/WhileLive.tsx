@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { getAnswering, pauseAnswering } from '@receptionist/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiAction } from '../../hooks/useApiAction';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useOnline } from '../../hooks/useOnline';
-import { describeFailure } from '../../services/failure';
 import { Banner, Button, ConfirmDialog, OfflineNote } from '../UI';
 import { Diversion } from './Diversion';
 
@@ -16,11 +14,7 @@ export function WhileLive() {
   const format = useFormat();
   const isOnline = useOnline();
   const { reason, forwardTo } = useApiQuery(getAnswering).data ?? {};
-  const [isAsking, setAsking] = useState(false);
-  const pause = useApiAction(pauseAnswering, {
-    refreshes: ['business'],
-    onFailed: () => undefined,
-  });
+  const pause = useConfirmedAction(pauseAnswering, {}, { refreshes: ['business'] });
   return (
     <>
       {reason === 'canceled' || reason === 'overage_limit' ? (
@@ -39,18 +33,15 @@ export function WhileLive() {
         icon="pause-outline"
         label={t('goLive.pause')}
         disabled={!isOnline}
-        onPress={() => setAsking(true)}
+        onPress={pause.ask}
       />
-      {isAsking && (
+      {pause.dialog && (
         <ConfirmDialog
           icon="pause-outline"
           title={t('goLive.pauseTitle')}
           text={forwardTo ? t('goLive.pauseText', { number: format.phone(forwardTo) }) : undefined}
           confirmLabel={t('goLive.pause')}
-          busy={pause.isPending}
-          problem={pause.error ? describeFailure(pause.error) : undefined}
-          onConfirm={() => pause.mutate({})}
-          onClose={() => setAsking(false)}
+          {...pause.dialog}
         />
       )}
     </>

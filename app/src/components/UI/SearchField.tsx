@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, radius, space, surfaces, TOUCH_TARGET } from '../../constants/theme';
+import { colors, radius, space, surfaces, textInput } from '../../constants/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -50,14 +50,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingLeft: space.lg,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
-    fontFamily: fonts.regular,
-    fontSize: 16,
-    color: colors.ink,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: textInput,
 });

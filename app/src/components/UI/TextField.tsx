@@ -2,7 +2,7 @@ import { type Ref, useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { colors, fonts, space, tones, TOUCH_TARGET } from '../../constants/theme';
+import { colors, space, tones, textInput } from '../../constants/theme';
 import { Field, type FieldProps, fieldStyles } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -104,15 +104,6 @@ const styles = StyleSheet.create({
   underlined: { borderWidth: 0, borderBottomWidth: 1.5, borderRadius: 0, paddingHorizontal: 0 },
   focused: { borderColor: colors.ink },
   faulty: { borderColor: tones.red.fill },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
-    fontFamily: fonts.regular,
-    fontSize: 16,
-    color: colors.ink,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: textInput,
   multiline: { minHeight: 120, paddingVertical: space.md, textAlignVertical: 'top' },
 });

@@ -3,6 +3,7 @@ export * from './Bubble';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './Composer';
 export * from './DateField';
 export * from './Dialog';
 export * from './DiscardGuard';

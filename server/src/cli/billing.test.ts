@@ -1,19 +1,12 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { defaultCatalogue } from '@receptionist/contract';
 import { expect, test } from 'vitest';
-import { TEST_KEYS } from '../../../testing/apiClient';
 import { activeInApril } from '../billing/testing/billedBusiness';
+import { runCommand } from '../testing/runCommand';
 import { testServer } from '../testing/testServer';
 
 const server = testServer();
 
-function run(...args: string[]): Promise<{ stdout: string; stderr: string; code?: number }> {
-  const env = { ...TEST_KEYS, PORT: new URL(server.url).port };
-  return promisify(execFile)(process.execPath, ['bin/ai-receptionist.js', ...args], { env }).catch(
-    (failure) => failure,
-  );
-}
+const run = (...args: string[]) => runCommand(server, ...args);
 
 test('the back office lists an invoice, shows it and marks it paid', async () => {
   const owner = await activeInApril(server, '2027-05-01T10:00:00Z');

@@ -1,12 +1,13 @@
 import { cityOf, type Language, listTimeZones } from '@receptionist/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
+import { FlatList, Modal, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, PHONE_WIDTH, space } from '../../constants/theme';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { searchTimeZones } from '../../utils/searchTimeZones';
 import {
+  AboveKeyboard,
   Column,
   EmptyState,
   Icon,
@@ -40,7 +41,7 @@ export function TimeZoneChooser({ chosen, region, onChoose, onClose }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.page, { marginTop: top }]}>
+      <AboveKeyboard style={[styles.page, { marginTop: top }]}>
         <Row style={styles.titleRow}>
           <Text variant="title">{title}</Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -75,7 +76,7 @@ export function TimeZoneChooser({ chosen, region, onChoose, onClose }: Props) {
             />
           )}
         </Loaded>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

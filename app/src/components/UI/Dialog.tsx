@@ -1,8 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../constants/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Button } from './Button';
 import { ErrorText } from './Field';
 import type { IconName } from './Icon';
@@ -30,7 +31,7 @@ export function Dialog({ title, text, icon, onClose, children }: PropsWithChildr
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <AboveKeyboard style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.card, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -48,7 +49,7 @@ export function Dialog({ title, text, icon, onClose, children }: PropsWithChildr
             {children}
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

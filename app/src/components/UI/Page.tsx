@@ -7,10 +7,11 @@ import {
   useContext,
   useLayoutEffect,
 } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../constants/theme';
 import { OfflineBar } from '../Offline/OfflineBar';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Row } from './Layout';
 import { PullToRefresh } from './PullToRefresh';
 import { Text } from './Text';
@@ -77,8 +78,7 @@ export function StackPage({ title, footer, grey, ...body }: PropsWithChildren<St
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <AboveKeyboard
       keyboardVerticalOffset={headerHeight - bottom}
       style={[styles.page, grey && styles.grey, headerHeight === 0 && { paddingTop: top }]}
     >
@@ -86,7 +86,7 @@ export function StackPage({ title, footer, grey, ...body }: PropsWithChildren<St
       <Body {...body} />
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       <View style={[{ height: bottom }, !!footer && styles.white]} />
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

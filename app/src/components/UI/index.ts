@@ -1,3 +1,4 @@
+export * from './AboveKeyboard';
 export * from './Banner';
 export * from './Bubble';
 export * from './Button';

@@ -1,28 +1,56 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { getHealth, MINUTE_MS } from '@receptionist/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState, Platform } from 'react-native';
-import { serverAddress } from './serverAddress';
+import { callApi } from './api';
 
-// Before any listener: left alone, NetInfo asks Google whether there is a connection.
-NetInfo.configure({
-  reachabilityUrl: `${serverAddress}/health`,
-  reachabilityMethod: 'GET',
-  reachabilityTest: async ({ status }) => status === 200,
-  reachabilityShortTimeout: 3000,
-  useNativeReachability: false,
-});
+const OFFLINE_RECHECK_MS = 3000;
+
+// NetInfo only says which network there is. Its own check asks Google, and on Android it puts the
+// system's verdict in place of any other, though the server may be down, or up on the local network.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export function recheckConnection(): void {
   void NetInfo.refresh();
 }
 
-onlineManager.setEventListener((setOnline) =>
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // While a check is under way there is no verdict, and the last one stands.
-    if (isConnected === false) setOnline(false);
-    else if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable);
-  }),
-);
+/** Online means that the server answers. While it is being asked, the last verdict stands. */
+onlineManager.setEventListener((setOnline) => {
+  let network: NetInfoState['type'] | undefined;
+  let check: AbortController | undefined;
+  let timer: ReturnType<typeof setTimeout>;
+
+  function stopChecking(): void {
+    clearTimeout(timer);
+    check?.abort();
+    check = undefined;
+  }
+
+  async function askServer(): Promise<void> {
+    stopChecking();
+    check = new AbortController();
+    const { signal } = check;
+    const hasAnswered = await callApi(getHealth, {}, { signal }).then(Boolean, () => false);
+    if (signal.aborted) return;
+    check = undefined;
+    timer = setTimeout(askServer, hasAnswered ? MINUTE_MS : OFFLINE_RECHECK_MS);
+    setOnline(hasAnswered);
+  }
+
+  const stopListening = NetInfo.addEventListener(({ isConnected, type }) => {
+    if (isConnected === false) {
+      stopChecking();
+      setOnline(false);
+    } else if (!check || type !== network) {
+      void askServer();
+    }
+    network = type;
+  });
+  return () => {
+    stopListening();
+    stopChecking();
+  };
+});
 
 if (Platform.OS === 'web') {
   // In Chromium NetInfo listens to `navigator.connection` alone, which can miss these.
@@ -32,7 +60,8 @@ if (Platform.OS === 'web') {
 
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) => {
-    setFocused(state === 'active');
+    // An iPhone is `inactive` under a prompt or the notification centre, with the app still running.
+    setFocused(state !== 'background');
     // iOS sends no network changes to an app in the background.
     if (state === 'active') recheckConnection();
   });

@@ -41,10 +41,10 @@ export const getPermissionsAsync = async () => ({
   canAskAgain: phone.permission !== 'denied',
 });
 
-export async function requestPermissionsAsync() {
+export const requestPermissionsAsync = jest.fn(async () => {
   if (phone.permission === 'undetermined') phone.permission = 'granted';
   return getPermissionsAsync();
-}
+});
 
 export async function getDevicePushTokenAsync() {
   if (!phone.token) throw new Error('No push credentials.');

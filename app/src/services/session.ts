@@ -28,7 +28,8 @@ export function onSignOut(cleanup: Cleanup): () => void {
 function userOf({ refreshToken }: Tokens): string {
   try {
     const claims = (refreshToken.split('.')[1] ?? '').replace(/-/g, '+').replace(/_/g, '/');
-    return (JSON.parse(atob(claims)) as { sub: string }).sub;
+    const padded = claims.padEnd(Math.ceil(claims.length / 4) * 4, '=');
+    return (JSON.parse(atob(padded)) as { sub: string }).sub;
   } catch {
     return 'unknown';
   }

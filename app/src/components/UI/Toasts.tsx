@@ -2,27 +2,28 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, radius, space, surfaces, tones, TOUCH_TARGET } from '../../constants/theme';
+import { useAndroidKeyboard } from '../../hooks/useAndroidKeyboard';
 import type { ToastAction } from '../../services/toast';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-function renderToast({
-  type,
-  text1,
-  isVisible,
-  hide,
-  props: { action },
-}: ToastConfigParams<{ action?: ToastAction }>) {
+const MARKS = {
+  success: { name: 'checkmark-circle', color: tones.green.fill },
+  error: { name: 'alert-circle', color: tones.red.fill },
+  info: { name: 'notifications', color: colors.onInk },
+} as const;
+
+type Props = ToastConfigParams<{ action?: ToastAction }>;
+
+function ToastCard({ type, text1, isVisible, hide, props: { action } }: Props) {
+  // The library lifts a toast above the keyboard on iOS only.
+  const marginBottom = useAndroidKeyboard();
   if (!isVisible) return null;
-  const isError = type === 'error';
   return (
-    <Row role="alert" aria-live="polite" style={styles.toast}>
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={tones[isError ? 'red' : 'green'].fill}
-      />
+    <Row role="alert" aria-live="polite" style={[styles.toast, { marginBottom }]}>
+      <Icon {...MARKS[type as keyof typeof MARKS]} />
       <Text variant="detail" color="onInk" style={styles.text}>
         {text1}
       </Text>
@@ -43,7 +44,8 @@ function renderToast({
   );
 }
 
-const config = { success: renderToast, error: renderToast };
+const renderToast = (props: Props) => <ToastCard {...props} />;
+const config = { success: renderToast, error: renderToast, info: renderToast };
 // Clears the tab bar, and a page's pinned button.
 const CLEARANCE = 84;
 

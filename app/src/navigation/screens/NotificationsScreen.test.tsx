@@ -1,11 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createTicket, getMe } from '@receptionist/contract';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { openBusiness, renderApp } from '../../../testing/renderApp';
 import { signOut } from '../../services/api';
 import { pushService } from '../../services/push/device';
 
-const { phone } = require('expo-notifications');
+const { phone, requestPermissionsAsync } = require('expo-notifications');
 
 beforeEach(() => Object.assign(phone, { permission: 'granted', token: null, tray: [] }));
 
@@ -16,6 +17,7 @@ test('a call shows once by stream and gateway, and signing out clears it and the
   phone.token = 'device-token';
   await renderApp(owner, 'tickets');
   await waitFor(async () => expect((await owner.call(getMe)).member!.pushToken).toBe(phone.token));
+  expect(requestPermissionsAsync).not.toHaveBeenCalled();
   await screen.findByText('No tickets yet');
   // Once this shows, the stream is open.
   await owner.call(createTicket, { body: request });
@@ -59,4 +61,23 @@ test('denied permission leads to the system settings, and the switches still sav
   expect(await screen.findByText(/no push gateway/)).toBeOnTheScreen();
   await userEvent.press(screen.getByRole('switch', { name: /New calls/ }));
   await waitFor(async () => expect((await owner.call(getMe)).member!.notifyCalls).toBe(false));
+});
+
+test('notifications are explained after a first ticket, before the system asks', async () => {
+  const owner = await openBusiness();
+  await owner.call(createTicket, { body: request });
+  await AsyncStorage.multiRemove(['push.asked', 'push.invited']);
+  Object.assign(phone, { permission: 'undetermined', token: 'allowed-token' });
+  await renderApp(owner, 'tickets');
+  await userEvent.press(await screen.findByText(request.subject));
+  await screen.findByText(request.body);
+  expect(screen.queryByText('Know when someone calls')).toBeNull();
+  fireEvent(screen.UNSAFE_getAllByType('RNSScreen' as never).at(-1)!, 'dismissed', {
+    nativeEvent: { dismissCount: 1 },
+  });
+  const allow = await screen.findByRole('button', { name: 'Turn on notifications' });
+  expect(requestPermissionsAsync).not.toHaveBeenCalled();
+  await userEvent.press(allow);
+  await waitFor(async () => expect((await owner.call(getMe)).member!.pushToken).toBe(phone.token));
+  expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });

@@ -31,9 +31,9 @@ export function TicketDetailScreen({ route }: ScreenProps<'TicketDetail'>) {
       <Loaded query={query}>
         {(ticket) => (
           <>
+            <Text variant="heading">{ticket.subject}</Text>
             <Row>
-              <Column gap="sm" grow>
-                <Text variant="heading">{ticket.subject}</Text>
+              <Column grow>
                 <TicketFacts ticket={ticket} />
               </Column>
               {ticket.status === 'open' && ticket.createdBy === member.id && (

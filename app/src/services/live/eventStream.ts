@@ -7,6 +7,7 @@ import {
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
 import { presentSession, replaceAccessToken } from '../api';
+import { recheckConnection } from '../connectivity';
 import { serverAddress } from '../serverAddress';
 
 interface Listener {
@@ -35,6 +36,8 @@ export function openEventStream(listener: Listener): () => void {
 
   function retry(): void {
     hangUp();
+    // A server that has gone then shows as Offline, and its return ends the back-off.
+    recheckConnection();
     // At a random point, so that a restarted server does not get every phone at once.
     timer = setTimeout(connect, retryMs * (0.5 + Math.random() / 2));
     retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);

@@ -8,6 +8,7 @@ import { createRefresher, refreshWhere } from './refresher';
 /** Keeps the screens current and shows notifications, while the app is in front and online. */
 export function startLiveUpdates(businessId: string): () => void {
   const refresh = createRefresher(businessId);
+  const streamed = new Set<string | undefined>();
   let close: (() => void) | undefined;
 
   const open = () =>
@@ -15,10 +16,12 @@ export function startLiveUpdates(businessId: string): () => void {
       onOpen: () => void refreshWhere(({ meta }) => meta?.staleOn !== undefined),
       onRefused: () => void refreshAfter('team'),
       onEvent(event) {
-        refresh(event);
+        // The change that a notification tells of has an event of its own.
+        if (!event.notification) return refresh(event);
         const target = notificationTargetSchema.safeParse(event).data;
-        if (!target || !event.notification) return;
+        if (!target) return;
         const { id, ...text } = event.notification;
+        streamed.add(id);
         void showNotification(text, { ...target, notificationId: id });
       },
     });
@@ -35,7 +38,7 @@ export function startLiveUpdates(businessId: string): () => void {
   const stops = [
     focusManager.subscribe(follow),
     onlineManager.subscribe(follow),
-    pushService.onReceive(refresh),
+    pushService.onReceive((push) => streamed.has(push.notificationId) || refresh(push)),
   ];
   follow();
   return () => [...stops, close].forEach((stop) => stop?.());

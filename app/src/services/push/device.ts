@@ -49,16 +49,23 @@ export async function readPermission(): Promise<PushPermission> {
   return canAskAgain && !(await AsyncStorage.getItem(ASKED_KEY)) ? 'unasked' : 'denied';
 }
 
+/** Shows the system's prompt if need be, and says whether notifications are allowed. */
+export async function askPermission(): Promise<boolean> {
+  // Android prompts only once a channel exists.
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: i18n.t('notifications.title'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  // Even a needless request pauses an Android app, whose return would then make the next.
+  if ((await readPermission()) === 'granted') return true;
+  const { granted } = await Notifications.requestPermissionsAsync();
+  await AsyncStorage.setItem(ASKED_KEY, 'yes');
+  return granted;
+}
+
 export const pushService: PushService = {
   async register() {
-    // Android prompts only once a channel exists.
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: i18n.t('notifications.title'),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-    const { granted } = await Notifications.requestPermissionsAsync();
-    await AsyncStorage.setItem(ASKED_KEY, 'yes');
-    if (!granted) return null;
+    if (!(await askPermission())) return null;
     // It throws without push credentials; local notifications work all the same.
     const token = await Notifications.getDevicePushTokenAsync().catch(() => null);
     return (token?.data as string | undefined) ?? null;

@@ -4,7 +4,7 @@ import { createStore } from '../../utils/store';
 import { callApi } from '../api';
 import { apiQuery } from '../queries';
 import { queryClient, refreshAfter } from '../queryClient';
-import { pushService, readPermission } from './device';
+import { askPermission, pushService, readPermission } from './device';
 import type { PushPermission } from './PushService';
 
 /** Undefined until the system has been asked what it is. */
@@ -27,8 +27,8 @@ export async function syncPushToken(): Promise<void> {
   );
 }
 
-/** Shows the system's prompt. */
+/** The answer shows before the token is fetched, which an iPhone with no signal waits for. */
 export async function allowNotifications(): Promise<void> {
-  await pushService.register();
+  await askPermission();
   await syncPushToken();
 }

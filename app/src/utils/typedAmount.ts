@@ -1,6 +1,7 @@
 type TypedAmount = { cents: number } | { problem: 'required' | 'bad_amount' | 'unclear_amount' };
 
-const CURRENCY_AT_EITHER_END = /^(?:[a-z]{0,2}[$€£¥]|[a-z]{3})|(?:[$€£¥][a-z]{0,2}|[a-z]{3})$/i;
+const CURRENCY = '(?:[a-z]{0,2}[$€£¥][a-z]{0,2}|[a-z]{3})';
+const CURRENCY_AT_EITHER_END = new RegExp(`^${CURRENCY}|${CURRENCY}$`, 'i');
 const WHOLE = /^\d*$|^[1-9]\d{0,2}([.,'’])\d{3}(?:\1\d{3})*$/;
 
 /** Reads money as people type it: "10", "10,50", "$10", "1.000,50 €". */

@@ -5,8 +5,8 @@ import { openBusiness, renderApp } from '../../../testing/renderApp';
 test('a draft business starts with an empty gauge and Go live', async () => {
   await renderApp(await openBusiness());
   expect(await screen.findByText('No calls yet')).toBeOnTheScreen();
-  expect(screen.getByText('0 / 100 minutes')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Go live' })).toBeOnTheScreen();
+  expect(await screen.findByText('0 / 100 minutes')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Go live' })).toBeOnTheScreen();
 });
 
 test('the gauge is a meter, and its ledger rounds each call up', async () => {

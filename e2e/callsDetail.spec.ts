@@ -155,7 +155,7 @@ test("Callback rings the number asked for and tells the team; the caller's other
   const id = await owner.report({ message: 'Ring my office.', callbackNumber: '+14155550177' });
   const dialled = await watchDialer(page);
   await openApp(page, owner, `calls/${id}`);
-  await expect(page.getByText('Ring my office.')).toBeVisible();
+  await expect(page.getByText('Ring my office.', { exact: true })).toBeVisible();
   await button(page, 'Callback').click();
   await expect.poll(() => dialled).toEqual(['tel:+14155550177']);
   const params = { id: (await owner.call(listMessages)).items[0].id };

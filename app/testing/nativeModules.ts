@@ -32,3 +32,5 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 require('axios').defaults.adapter = 'http';
 require('axios').defaults.proxy = false;
+// Jest can block for longer than an idle connection lasts, and reusing one then fails.
+require('axios').defaults.httpAgent = new (require('node:http').Agent)({ keepAlive: false });

@@ -39,6 +39,8 @@ export function uploadedBytes(
 
 /** Recordings and documents, in a folder for each business. A key is a path below the media folder. */
 export class MediaStore {
+  private readonly draftsInUse = new Set<string>();
+
   constructor(readonly root: string) {}
 
   pathOf(key: string): string {
@@ -62,6 +64,7 @@ export class MediaStore {
       }
     }
     await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+    this.draftsInUse.add(key);
     try {
       await pipeline(limited, createWriteStream(path, { mode: 0o600, flush: true }));
     } catch (error) {
@@ -75,6 +78,7 @@ export class MediaStore {
   async keep(draftKey: string, extension: string): Promise<string> {
     const key = draftKey.replace(/draft$/, extension);
     await rename(this.pathOf(draftKey), this.pathOf(key));
+    this.draftsInUse.delete(draftKey);
     // A rename is durable only once its folder is synced, which Windows neither needs nor allows.
     if (process.platform !== 'win32') {
       const folder = await open(dirname(this.pathOf(key)));
@@ -83,13 +87,13 @@ export class MediaStore {
     return key;
   }
 
-  /** Removes what a crash left half written. A draft that any server is still writing is recent. */
+  /** Removes what a crash left half written. A draft that another server is still writing is recent. */
   async removeAbandonedDrafts(): Promise<void> {
     for (const folder of await readdir(this.root, { withFileTypes: true })) {
       if (!folder.isDirectory() || !idSchema.safeParse(folder.name).success) continue;
       for await (const { name } of await opendir(this.pathOf(folder.name))) {
-        if (!name.endsWith('.draft')) continue;
         const key = `${folder.name}/${name}`;
+        if (!name.endsWith('.draft') || this.draftsInUse.has(key)) continue;
         const draft = await stat(this.pathOf(key)).catch(() => undefined);
         if (draft && draft.mtimeMs < Date.now() - DRAFT_LIFE_MS) await this.remove(key);
       }
@@ -98,6 +102,7 @@ export class MediaStore {
 
   /** Removes a file by its key, or a business's whole folder by its id. */
   remove(keyOrBusinessId: string): Promise<void> {
+    this.draftsInUse.delete(keyOrBusinessId);
     return rm(this.pathOf(keyOrBusinessId), { recursive: true, force: true });
   }
 }

@@ -1,5 +1,5 @@
+import { formatMoney } from '@receptionist/contract';
 import { useTranslation } from 'react-i18next';
-import { formatMoney } from '../utils/money';
 
 /** Writes whole cents in the member's language. A translation can do the same with `{{cents, money}}`. */
 export function useMoney(): (cents: number) => string {

@@ -4,6 +4,7 @@ import { type Problem, problem } from '../common/problems';
 import { daysBetween, localDate } from '../common/time';
 import { type AddOn, centsSchema, isMinutePack } from './catalogue';
 import { chargedCents, overageCents } from './estimate';
+import { formatMoney } from './money';
 import { pricesKeeping, startBilling, termsAfterRenewal } from './periods';
 import {
   type BillingFacts,
@@ -116,7 +117,7 @@ function chooseBundle(
 function limitOverage(state: BillingState, limit: number | null): BillingState {
   const cents = overageCents(state);
   if (limit !== null && limit < cents) {
-    const message = `The limit cannot be below the ${cents} cents of overage already on the estimate.`;
+    const message = `The limit cannot be below the ${formatMoney(cents, 'en')} of overage already on the estimate.`;
     throw new BillingRefusal(problem('limit_below_overage', message, { cents }), 'cents');
   }
   return { ...state, overageLimitCents: limit };

@@ -3,6 +3,7 @@ export * from './changes';
 export * from './estimate';
 export * from './invoice';
 export * from './log';
+export * from './money';
 export * from './outlook';
 export * from './periods';
 export * from './preview';

@@ -1,8 +1,4 @@
-import { CURRENCY, type Language, plainDate } from '@receptionist/contract';
-
-export function formatMoney(language: Language, cents: number): string {
-  return (cents / 100).toLocaleString(language, { style: 'currency', currency: CURRENCY });
-}
+import { type Language, plainDate } from '@receptionist/contract';
 
 export function formatCount(language: Language, count: number): string {
   return count.toLocaleString(language);

@@ -6,13 +6,14 @@ import {
   DAY_MS,
   DAYS_TO_PAY,
   estimateOf,
+  formatMoney,
   localDate,
 } from '@receptionist/contract';
 import { notifyMembers } from '../notifications/notify';
 import type { Job } from '../platform/jobs';
 import { findScope, type Writer } from '../platform/scope';
 import { catalogueOf } from './catalogue';
-import { formatDate, formatMoney } from './format';
+import { formatDate } from './format';
 import { noticeText } from './noticeTexts';
 
 /** Past due is worked out on every read. This only makes open apps look again when it may begin. */
@@ -95,7 +96,7 @@ export async function issueInvoice(
     text: (language) => ({
       title: noticeText(language, 'invoiceIssued', { number }),
       body: noticeText(language, 'invoiceDue', {
-        total: formatMoney(language, totalCents),
+        total: formatMoney(totalCents, language),
         date: formatDate(language, dueOn),
       }),
     }),

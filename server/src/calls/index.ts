@@ -19,12 +19,13 @@ import { mediaLink } from '../platform/mediaLinks';
 import { readDashboard } from './dashboard';
 import { eraseCallerData } from './eraseCaller';
 import { callsAsCsv } from './exportCsv';
+import { importAnnouncement } from './import/announceImport';
 import { pageOfCalls, readCall, readTranscript } from './readCalls';
 import { recordCheckedCall } from './recordCall';
 import { recordingRemoval, saveRecording } from './recordings/saveRecording';
 
 export const calls: Area = {
-  jobs: [recordingRemoval],
+  jobs: [importAnnouncement, recordingRemoval],
   routes: [
     route(reportCall, ({ scope, params, body }) =>
       recordCheckedCall(scope, { ...body, externalId: params.externalId }),

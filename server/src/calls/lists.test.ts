@@ -31,6 +31,14 @@ test('a bad cursor, limit, date or outcome is named', async () => {
   }
 });
 
+test('a filter that is left blank is no filter', async () => {
+  const owner = await server.openBusiness();
+  await owner.report({ message: 'Hello' });
+  for (const path of ['/calls?outcome=&from=&to=&q=&limit=&cursor=', '/messages?filter=&q=']) {
+    expect((await owner.http.get(path)).data.items).toHaveLength(1);
+  }
+});
+
 test('filters combine, and take the first and last dates that can be written', async () => {
   const owner = await server.openBusiness();
   const id = await owner.report({ outcome: 'booked' });

@@ -24,6 +24,7 @@ export function blankCall(externalId: string): CallRow {
     durationSec: null,
     billedMinutes: 0,
     notBilledMinutes: 0,
+    invoicedMinutes: 0,
     outcome: null,
     reportedOutcome: null,
     transferredTo: null,

@@ -8,7 +8,7 @@ import { syncMessages } from '../messages/syncMessages';
 import { announceCall } from '../notifications/announceCall';
 import { invalidFields } from '../platform/errors';
 import type { Scope, Writer } from '../platform/scope';
-import { recordUsageOfMany } from '../usage/recordUsage';
+import { recordUsage } from '../usage/recordUsage';
 import {
   CALL_COLUMNS,
   type CallChange,
@@ -62,8 +62,8 @@ async function countMinutes(
       ? [{ before: isListed(before) ? before : null, after }]
       : [],
   );
-  const notBilled = await recordUsageOfMany(writer, moved, options);
-  moved.forEach(({ after }, index) => (after.notBilledMinutes = notBilled[index]!));
+  const settlements = await recordUsage(writer, moved, options);
+  moved.forEach(({ after }, index) => Object.assign(after, settlements[index]));
 }
 
 /** Writes the calls and all that is derived from them. Gives the changes that were not repeats. */

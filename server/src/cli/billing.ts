@@ -1,12 +1,12 @@
 import {
   type BackOfficeInvoice,
   creditBusiness,
+  formatMoney,
   listAllInvoices,
   markInvoicePaid,
 } from '@receptionist/contract';
 import { type Command, InvalidArgumentError } from 'commander';
 import { catalogueOf } from '../billing/catalogue';
-import { formatMoney } from '../billing/format';
 import { loadConfig } from '../platform/config';
 import { SetupError } from '../platform/errors';
 import { backOffice } from './backOffice';
@@ -17,7 +17,7 @@ interface ListOptions {
   open?: boolean;
 }
 
-const dollars = (cents: number) => formatMoney('en', cents);
+const dollars = (cents: number) => formatMoney(cents, 'en');
 
 /** A comma is refused: it marks thousands for some people and cents for others. */
 function readDollars(typed: string): number {

@@ -7,6 +7,7 @@ import { getDashboard, listCalls, listMessages } from '@receptionist/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openBusiness } from '../../../testing/apiClient';
 import { freshDatabase } from '../../../testing/database';
+import { listen } from '../../../testing/eventStream';
 import { launchServer } from '../../../testing/launchServer';
 
 const folder = mkdtempSync(join(tmpdir(), 'receptionist-'));
@@ -60,6 +61,17 @@ test('a file saved on Windows goes in whole, and a second run adds nothing', asy
     items: [{ callerName: 'José' }],
     unreadCount: 1,
   });
+});
+
+test('an open app hears of an import, and gets no notification', async () => {
+  const owner = await openBusiness(server.url);
+  const stream = await listen(owner);
+  importInto(owner.business.id, line('a', { message: 'Hello' }));
+  await expect
+    .poll(() => stream.events.map(({ type }) => type), { timeout: 20_000 })
+    .toEqual(expect.arrayContaining(['call', 'message', 'usage']));
+  expect(stream.notifications()).toEqual([]);
+  stream.close();
 });
 
 test('each bad line is named with its cause, and the good ones are kept', async () => {

@@ -1,6 +1,7 @@
 import { DAY_MS, localDate, periodBounds, plainDate } from '@receptionist/contract';
 import { type Account, openAccount } from '../billing/account';
 import type { PeriodRow } from '../platform/database/tables/billing';
+import type { CallRow } from '../platform/database/tables/calls';
 import type { Writer } from '../platform/scope';
 import { alertAdmins } from './alerts';
 import {
@@ -12,9 +13,12 @@ import {
   updatePeriod,
 } from './periods';
 
+/** What usage stores with a call. */
+type Settlement = Pick<CallRow, 'notBilledMinutes' | 'invoicedMinutes'>;
+
 /** A call as it was counted, if it was, and as it is now. */
 export interface UsageChange {
-  before?: CallMinutes | null;
+  before: (CallMinutes & Settlement) | null;
   after: Omit<CallMinutes, 'notBilledMinutes'>;
 }
 
@@ -87,25 +91,26 @@ class Tally {
     period.notBilledMinutes += free;
   }
 
-  /** Gives the call's new `notBilledMinutes`. */
-  async move({ before, after }: UsageChange): Promise<number> {
+  async move({ before, after }: UsageChange): Promise<Settlement> {
     const isClosed = (period?: PeriodRow): period is PeriodRow =>
       period !== undefined && period !== this.account.period;
     const from = before ? await this.periodAt(before.startedAt) : undefined;
     const to = await this.periodAt(after.startedAt);
-    let invoiced = 0;
+    let charged = 0;
+    let invoicedMinutes = 0;
     if (before) {
       this.count(from, before, -1);
-      invoiced = isClosed(from)
-        ? before.billedMinutes - freeMinutes(this.writer, from, before)
-        : before.notBilledMinutes;
+      if (isClosed(from)) charged = before.billedMinutes - freeMinutes(this.writer, from, before);
+      // Minutes that an earlier invoice had were free in `from`, so the two add up.
+      const carried = Math.min(before.invoicedMinutes, before.notBilledMinutes);
+      invoicedMinutes = Math.max(before.invoicedMinutes, carried + charged);
     }
     // A closed period charges nothing more, and an open one nothing that was already invoiced.
     const notBilledMinutes = isClosed(to)
-      ? Math.max(0, after.billedMinutes - (to === from ? invoiced : 0))
-      : Math.min(after.billedMinutes, invoiced);
+      ? Math.max(0, after.billedMinutes - (to === from ? charged : 0))
+      : Math.min(after.billedMinutes, invoicedMinutes);
     this.count(to, { ...after, notBilledMinutes }, 1);
-    return notBilledMinutes;
+    return { notBilledMinutes, invoicedMinutes };
   }
 
   async save(): Promise<void> {
@@ -118,24 +123,24 @@ class Tally {
 }
 
 /**
- * Counts listed calls, taking back what each added before, and gives each one's new `notBilledMinutes`.
+ * Counts listed calls, taking back what each added before, and gives what to store with each.
  * Call it before their rows are written: a period that opens here counts the calls that are stored.
  */
-export async function recordUsageOfMany(
+export async function recordUsage(
   writer: Writer,
   changes: UsageChange[],
   { quiet }: UsageOptions = {},
-): Promise<number[]> {
+): Promise<Settlement[]> {
   if (changes.length === 0) return [];
   const account = await openAccount(writer);
   const usedBefore = account.period.usedMinutes;
   const tally = new Tally(writer, account);
-  const notBilled: number[] = [];
-  for (const change of changes) notBilled.push(await tally.move(change));
+  const settlements: Settlement[] = [];
+  for (const change of changes) settlements.push(await tally.move(change));
   await tally.save();
   writer.publish({ type: 'usage', id: writer.business.id });
   const isRecent = changes.some(({ after }) => Date.now() - after.startedAt <= DAY_MS);
   if (!quiet && isRecent && account.period.usedMinutes > usedBefore)
     await alertAdmins(writer, account.period);
-  return notBilled;
+  return settlements;
 }

@@ -2,12 +2,13 @@ import {
   addDays,
   defaultCatalogue,
   type Estimate,
+  formatMoney,
   type Invoice,
   type InvoiceLine,
   type Language,
   type Problem,
 } from '@receptionist/contract';
-import { formatCount, formatDate, formatDateRange, formatMoney } from '../format';
+import { formatCount, formatDate, formatDateRange } from '../format';
 import { type Html, html } from './html';
 import { stylesheet } from './styles';
 import { isPortalText, portalText, type PortalText } from './texts';
@@ -47,7 +48,7 @@ export class View {
   }
 
   money(cents: number): string {
-    return formatMoney(this.language, cents);
+    return formatMoney(cents, this.language);
   }
 
   count(count: number): string {

@@ -6,6 +6,7 @@ import { JSON_LIMIT_MEGABYTES } from '../../platform/http/failures';
 import type { Scope } from '../../platform/scope';
 import { planChanges } from '../callChanges';
 import { applyChanges } from '../recordCall';
+import { importAnnouncement } from './announceImport';
 import { readLines } from './readLines';
 
 const LINES_PER_BATCH = 250;
@@ -110,8 +111,6 @@ export async function importCalls(
     }
   }
   if (batch.length > 0) await flush();
-  await scope.write(async ({ publish, business: { id } }) => {
-    for (const type of ['call', 'message'] as const) publish({ type, id });
-  });
+  await scope.write((writer) => writer.enqueue(importAnnouncement, {}));
   return tally;
 }

@@ -17,6 +17,7 @@ export const calls: MigrationStep = async (db, engine) => {
     .addColumn('durationSec', 'integer')
     .addColumn('billedMinutes', 'integer', startsAs(0))
     .addColumn('notBilledMinutes', 'integer', startsAs(0))
+    .addColumn('invoicedMinutes', 'integer', startsAs(0))
     .addColumn('outcome', 'text')
     .addColumn('callerE164', 'text')
     .addColumn('callerName', 'text')

@@ -13,6 +13,8 @@ export interface CallTables {
     billedMinutes: Generated<number>;
     /** The part of `billedMinutes` that is free because it was reported late or is too old. */
     notBilledMinutes: Generated<number>;
+    /** What closed periods had charged for the call when it was last corrected. */
+    invoicedMinutes: Generated<number>;
     /** `reportedOutcome`, or the one that follows from the rest of the call. */
     outcome: Outcome | null;
     reportedOutcome: Outcome | null;

@@ -1,4 +1,4 @@
-import { CURRENCY } from '@receptionist/contract';
+import { CURRENCY } from './catalogue';
 
 /** The sign is written here because Hermes has no `signDisplay` on iOS. */
 export function formatMoney(cents: number, language: string): string {

@@ -9,7 +9,7 @@ import {
   sumOf,
 } from '@receptionist/contract';
 import type { Db } from '../platform/database/engine';
-import { newestFirst } from '../platform/database/paging';
+import { pageByKey } from '../platform/database/paging';
 import type { InvoiceRow } from '../platform/database/tables/billing';
 import type { Reader, Scope } from '../platform/scope';
 import { openAccount } from './account';
@@ -34,7 +34,7 @@ export function pageOfInvoices(
   if (businessId) invoices = invoices.where('businessId', '=', businessId);
   if (number) invoices = invoices.where('number', '=', number);
   if (status) invoices = invoices.where('paidAt', status === 'open' ? 'is' : 'is not', null);
-  return newestFirst(invoices, { table: 'invoices', column: 'number' }, page, toInvoice);
+  return pageByKey(invoices, { table: 'invoices', column: 'number' }, page, toInvoice);
 }
 
 export async function readInvoices(

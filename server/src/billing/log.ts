@@ -6,7 +6,7 @@ import {
   type Page,
   type PageQuery,
 } from '@receptionist/contract';
-import { newestFirst } from '../platform/database/paging';
+import { pageByKey } from '../platform/database/paging';
 import type { Reader, Writer } from '../platform/scope';
 
 /** `byName` is null for the back office. The name is kept, since the member may leave. */
@@ -33,7 +33,7 @@ export async function logChange(
 }
 
 export function readLog({ db }: Reader, page: PageQuery): Promise<Page<BillingLogEntry>> {
-  return newestFirst(
+  return pageByKey(
     db.selectFrom('billingLog').selectAll(),
     { table: 'billingLog', column: 'position' },
     page,

@@ -1,5 +1,5 @@
 import { type Booking, isoInstant, type Page, type PageQuery } from '@receptionist/contract';
-import { newestFirst } from '../platform/database/paging';
+import { pageByKey } from '../platform/database/paging';
 import type { Reader, Writer } from '../platform/scope';
 import { LONGEST_APPOINTMENT_MS } from './slots';
 
@@ -36,7 +36,7 @@ export function pageOfBookings(
   const chosen = callId
     ? all.where('calls.id', '=', callId)
     : all.where('startsAt', '>', now - LONGEST_APPOINTMENT_MS).where('endsAt', '>', now);
-  return newestFirst(
+  return pageByKey(
     chosen,
     { table: 'bookings', column: 'startsAt', direction: 'asc' },
     page,

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { type CallFilters, type Language, outcomes, wallClock } from '@receptionist/contract';
 import { type Options, stringify } from 'csv-stringify/sync';
-import { newestFirst } from '../platform/database/paging';
+import { pageByKey } from '../platform/database/paging';
 import type { Reader } from '../platform/scope';
 import { exportText } from './exportTexts';
 import { CALL_ORDER, filteredCalls } from './readCalls';
@@ -31,7 +31,7 @@ export async function* callsAsCsv(
   do {
     const page = { cursor, limit: CALLS_PER_CHUNK };
     const query = filteredCalls(reader, { ...filters, ...page }, search).select('message');
-    const { items, nextCursor } = await newestFirst(query, CALL_ORDER, page, (call) => {
+    const { items, nextCursor } = await pageByKey(query, CALL_ORDER, page, (call) => {
       const clock = wallClock(call.startedAt, reader.business.timeZone).toISOString();
       return [
         clock.slice(0, 10),

@@ -10,7 +10,7 @@ import {
   type TranscriptTurn,
 } from '@receptionist/contract';
 import type { Expression, SqlBool } from 'kysely';
-import { newestFirst, readCursor } from '../platform/database/paging';
+import { pageByKey, readCursor } from '../platform/database/paging';
 import type { Reader } from '../platform/scope';
 import { searchCondition } from './search';
 
@@ -69,7 +69,7 @@ export async function pageOfCalls(
   filters: CallFilters & PageQuery,
 ): Promise<Page<Call>> {
   const query = filteredCalls(reader, filters, await searchCondition(reader, filters.q));
-  return newestFirst(query, CALL_ORDER, filters, toCall);
+  return pageByKey(query, CALL_ORDER, filters, toCall);
 }
 
 export async function readCall(reader: Reader, id: string): Promise<Call> {

@@ -11,7 +11,7 @@ import {
   startOfDay,
 } from '@receptionist/contract';
 import type { Selectable } from 'kysely';
-import { newestFirst } from '../platform/database/paging';
+import { pageByKey } from '../platform/database/paging';
 import type { Tables } from '../platform/database/tables';
 import { ApiError } from '../platform/errors';
 import type { Reader, Scope } from '../platform/scope';
@@ -38,7 +38,7 @@ export function helpHistory(
   memberId: string,
   page: PageQuery,
 ): Promise<Page<HelpMessage>> {
-  return newestFirst(
+  return pageByKey(
     messagesOf(reader, memberId),
     { table: 'helpMessages', column: 'createdAt' },
     page,

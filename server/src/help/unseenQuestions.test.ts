@@ -8,15 +8,12 @@ import unseen from './testing/unseenQuestions.json';
 describe.each(languages)('in %s', (language) => {
   const { questions, offTopic } = unseen[language];
 
-  // The aim is eight in every language. English falls one short of it.
-  const least = language === 'en' ? 7 : 8;
-
-  test(`at least ${least} of ten unseen questions find their article`, () => {
+  test('at least eight of ten unseen questions find their article', () => {
     const missed = questions.filter(
       ({ question, article }) => findArticle(language, question) !== article,
     );
     expect(questions).toHaveLength(10);
-    expect(missed.length, JSON.stringify(missed)).toBeLessThanOrEqual(10 - least);
+    expect(missed.length, JSON.stringify(missed)).toBeLessThanOrEqual(2);
   });
 
   test('off-topic questions are declined', () => {

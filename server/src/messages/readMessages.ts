@@ -6,7 +6,7 @@ import {
   type ReplyOf,
 } from '@receptionist/contract';
 import { searchCondition } from '../calls/search';
-import { newestFirst } from '../platform/database/paging';
+import { pageByKey } from '../platform/database/paging';
 import type { Reader } from '../platform/scope';
 import { readCounts } from './counts';
 
@@ -48,7 +48,7 @@ export async function pageOfMessages(
   if (search) query = query.where(search);
   if (filter) query = query.where(FILTERS[filter].column, '=', FILTERS[filter].value);
   return {
-    ...(await newestFirst(query, { table: 'messages', column: 'createdAt' }, page, toMessage)),
+    ...(await pageByKey(query, { table: 'messages', column: 'createdAt' }, page, toMessage)),
     unreadCount: unread,
     todoCount: todo,
     lastReceivedAt: lastReceivedAt ? isoInstant(lastReceivedAt) : null,

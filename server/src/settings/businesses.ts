@@ -5,7 +5,7 @@ import {
   problem,
   readTypedNumber,
 } from '@receptionist/contract';
-import { newestFirst } from '../platform/database/paging';
+import { pageByKey } from '../platform/database/paging';
 import { ApiError, conflict, invalidFields } from '../platform/errors';
 import type { Scope } from '../platform/scope';
 import type { Platform } from '../platform/services';
@@ -16,7 +16,7 @@ const UNIQUE_VIOLATIONS = ['SQLITE_CONSTRAINT_UNIQUE', '23505'];
 
 export function pageOfBusinesses({ db }: Platform, page: PageQuery): Promise<Page<Business>> {
   const businesses = db.selectFrom('businesses').selectAll().where('deletedAt', 'is', null);
-  return newestFirst(businesses, { table: 'businesses', column: 'createdAt' }, page, toBusiness);
+  return pageByKey(businesses, { table: 'businesses', column: 'createdAt' }, page, toBusiness);
 }
 
 export async function assignNumber(

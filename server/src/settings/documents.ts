@@ -14,7 +14,7 @@ import {
   type TrainingDoc,
 } from '@receptionist/contract';
 import type { Selectable } from 'kysely';
-import { newestFirst } from '../platform/database/paging';
+import { pageByKey } from '../platform/database/paging';
 import type { Tables } from '../platform/database/tables';
 import { ApiError } from '../platform/errors';
 import { uploadedBytes } from '../platform/media';
@@ -43,7 +43,7 @@ function selectDocument({ db }: Reader, id: string) {
 
 export function pageOfDocuments({ db }: Reader, page: PageQuery): Promise<Page<TrainingDoc>> {
   const documents = db.selectFrom('trainingDocs').selectAll();
-  return newestFirst(documents, { table: 'trainingDocs', column: 'uploadedAt' }, page, toDocument);
+  return pageByKey(documents, { table: 'trainingDocs', column: 'uploadedAt' }, page, toDocument);
 }
 
 export async function readPreview(reader: Reader, id: string): Promise<DocumentPreview> {

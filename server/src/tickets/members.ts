@@ -7,7 +7,7 @@ import {
   type Ticket,
   type TicketWithEvents,
 } from '@receptionist/contract';
-import { newestFirst } from '../platform/database/paging';
+import { pageByKey } from '../platform/database/paging';
 import { ApiError, conflict } from '../platform/errors';
 import type { ActingMember } from '../platform/http/identity';
 import type { Reader, Writer } from '../platform/scope';
@@ -15,7 +15,7 @@ import { addStep, readTicket, toTicket } from './timeline';
 
 export function pageOfTickets({ db }: Reader, page: PageQuery): Promise<Page<Ticket>> {
   const tickets = db.selectFrom('tickets').selectAll();
-  return newestFirst(tickets, { table: 'tickets', column: 'updatedAt' }, page, toTicket);
+  return pageByKey(tickets, { table: 'tickets', column: 'updatedAt' }, page, toTicket);
 }
 
 export async function writeAsMember(

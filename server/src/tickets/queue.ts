@@ -1,7 +1,7 @@
 import type { listSupportQueue, Page, ParsedInputOf, QueuedTicket } from '@receptionist/contract';
 import { sql } from 'kysely';
 import { hasAddOn } from '../billing/entitlements';
-import { newestFirst } from '../platform/database/paging';
+import { pageByKey } from '../platform/database/paging';
 import { findScope } from '../platform/scope';
 import type { Platform } from '../platform/services';
 import { toTicket } from './timeline';
@@ -36,7 +36,7 @@ export async function pageOfQueue(
       return sql<number>`${head} - ${ref('updatedAt')}`.as('rank');
     });
   const queue = db.selectFrom(ranked.as('queue')).selectAll();
-  return newestFirst(queue, { table: 'queue', column: 'rank' }, page, (row) => ({
+  return pageByKey(queue, { table: 'queue', column: 'rank' }, page, (row) => ({
     ...toTicket(row),
     businessName: row.businessName,
     priority: favoured.includes(row.businessId),

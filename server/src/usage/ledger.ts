@@ -16,7 +16,7 @@ import {
   type UsagePeriod,
 } from '@receptionist/contract';
 import { openAccount, stateOf } from '../billing/account';
-import { newestFirst } from '../platform/database/paging';
+import { pageByKey } from '../platform/database/paging';
 import type { PeriodRow } from '../platform/database/tables/billing';
 import type { Scope } from '../platform/scope';
 import { callsBetween, freeMinutes } from './periods';
@@ -53,7 +53,7 @@ export async function readPeriods(
 ): Promise<ReplyOf<typeof listUsagePeriods>> {
   await openAccount(scope);
   const periods = scope.db.selectFrom('usagePeriods').selectAll();
-  return newestFirst(periods, { table: 'usagePeriods', column: 'startsAt' }, page, (period) => ({
+  return pageByKey(periods, { table: 'usagePeriods', column: 'startsAt' }, page, (period) => ({
     id: period.id,
     ...toUsagePeriod(period),
   }));
@@ -101,7 +101,7 @@ export async function readLedgerCalls(
       'notBilledMinutes',
     ])
     .$narrowType<{ startedAt: number; durationSec: number }>();
-  return newestFirst(calls, { table: 'calls', column: 'startedAt' }, page, (call) => ({
+  return pageByKey(calls, { table: 'calls', column: 'startedAt' }, page, (call) => ({
     ...call,
     startedAt: isoInstant(call.startedAt),
     notBilledMinutes: freeMinutes(scope, period, call),

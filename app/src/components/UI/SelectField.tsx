@@ -30,6 +30,8 @@ export function SelectField<Value extends string | number>({
   // The web's picker reports strings, so the choice is read by its position.
   const picker = (shown: Value, choose: (value: Value) => void) => (
     <Picker
+      // Android's picker does not read `aria-label`.
+      accessibilityLabel={field.label}
       aria-label={field.label}
       enabled={!disabled}
       selectedValue={shown}

@@ -70,6 +70,6 @@ export function passesFilter(message: Message, filter?: MessageFilter): boolean 
   return !filter || passes[filter];
 }
 
-export function newestFirst(a: Message, b: Message): number {
+export function pageByKey(a: Message, b: Message): number {
   return Date.parse(b.createdAt) - Date.parse(a.createdAt) || (a.id < b.id ? 1 : -1);
 }

@@ -8,7 +8,7 @@ import {
 import type { InfiniteData, Query } from '@tanstack/react-query';
 import { apiQuery } from '../queries';
 import { queryClient } from '../queryClient';
-import { type Action, countsAfter, messageAfter, newestFirst, passesFilter } from './actions';
+import { type Action, countsAfter, messageAfter, pageByKey, passesFilter } from './actions';
 
 // One message can sit in several lists and in its own entry. This module keeps the copies alike.
 
@@ -72,10 +72,10 @@ export function storeMessages(fresh: Message[], source?: Query): void {
 export function withRow(list: MessagePages, message: Message): MessagePages {
   if (rowsOf(list).some(({ id }) => id === message.id)) return list;
   const home = list.pages.find(
-    ({ items, nextCursor }) => !nextCursor || items.some((row) => newestFirst(message, row) < 0),
+    ({ items, nextCursor }) => !nextCursor || items.some((row) => pageByKey(message, row) < 0),
   );
   const pages = list.pages.map((page) =>
-    page === home ? { ...page, items: [...page.items, message].sort(newestFirst) } : page,
+    page === home ? { ...page, items: [...page.items, message].sort(pageByKey) } : page,
   );
   return { ...list, pages };
 }

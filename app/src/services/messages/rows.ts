@@ -1,5 +1,5 @@
 import { foldedWords, type Message } from '@receptionist/contract';
-import { type Action, messageAfter, newestFirst, passesFilter } from './actions';
+import { type Action, messageAfter, pageByKey, passesFilter } from './actions';
 import { knownMessages, type MessagePages, type MessageSearch, rowsOf, withRow } from './cache';
 
 /** The server's search rule, on the words that the device has. */
@@ -32,5 +32,5 @@ export function rowsAfter(list: MessagePages, actions: readonly Action[], search
 /** Stands in for a list that the server has not sent, from the messages on this device. */
 export function rowsOnDevice(actions: readonly Action[], search: MessageSearch): Message[] {
   const rows = [...knownMessages().values()].filter((row) => matchesSearch(row, search.q ?? ''));
-  return laidOver(rows, actions, search).sort(newestFirst);
+  return laidOver(rows, actions, search).sort(pageByKey);
 }

@@ -28,7 +28,7 @@ export function readCursor(cursor: string): PageKey {
  * One page, highest `column` first by default. The id breaks ties, so no row is repeated or missed.
  * The query selects both, and the table has an index that ends in (column, id).
  */
-export async function newestFirst<
+export async function pageByKey<
   Tables,
   Table extends keyof Tables,
   Row extends { id: string },

@@ -1,4 +1,5 @@
 import type { FastifyServerOptions } from 'fastify';
+import pino from 'pino';
 import type { Config } from '../config';
 
 // Libraries quote what they could not take: a column's value, a piece of JSON, an address, a number.
@@ -15,23 +16,13 @@ export function describeError({ name, code, message = '', stack = '' }: Error & 
   return { type: name, code, message: withoutData(message), stack: frames.join('\n') };
 }
 
-let heldLines = '';
-
-/** Under load, one turn of the event loop logs many lines. They share one system call. */
-function writeSoon(line: string): void {
-  if (heldLines === '') {
-    setImmediate(() => {
-      process.stdout.write(heldLines);
-      heldLines = '';
-    });
-  }
-  heldLines += line;
-}
+// Under load, many lines share one system call. What is held is written at exit.
+const output = pino.destination({ sync: false, minLength: 4096, periodicFlush: 250 });
 
 export function logOptions({ LOG_LEVEL }: Config): FastifyServerOptions['logger'] {
   return {
     level: LOG_LEVEL,
-    stream: { write: writeSoon },
+    stream: output,
     serializers: { err: describeError, req: ({ method }) => ({ method }) },
     hooks: {
       // Fastify's own warnings quote the request's address, and an error logged alone lends its message.

@@ -74,11 +74,6 @@ function addRoute(
       }
       request.granted = await grant(platform, access, request, request.identity);
     },
-    // Forms and scripts send a filter that is not chosen as `?outcome=`.
-    async preValidation(request) {
-      const given = Object.entries(request.query as object).filter(([, value]) => value !== '');
-      request.query = Object.fromEntries(given);
-    },
     async handler(request, reply) {
       const { params, query, body } = request;
       const newId = creates ? newIdFor(platform, request) : undefined;

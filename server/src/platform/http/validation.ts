@@ -3,6 +3,11 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { invalidFields, notFound } from '../errors';
 
+/** Forms and scripts send a filter that is not chosen as `?outcome=`. */
+function withoutBlanks(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 /** Requests are parsed, and replies trimmed, by the contract's schemas. */
 export function applyContractSchemas(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -14,7 +19,9 @@ export function applyContractSchemas(app: FastifyInstance): void {
     (request, body, done) => (body === '' ? done(null) : void parseJson(request, body, done)),
   );
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (data: unknown) => {
-    const result = schema.safeParse(data ?? {});
+    const result = schema.safeParse(
+      httpPart === 'querystring' ? withoutBlanks(data as object) : (data ?? {}),
+    );
     if (result.success) return { value: result.data };
     const isMalformedId =
       httpPart === 'params' &&

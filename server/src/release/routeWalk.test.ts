@@ -11,7 +11,9 @@ const MARK = 'Confidential';
 
 /** A business with one of every record, each holding the mark. */
 async function fullBusiness() {
-  const owner = await makeBookable(await activeInApril(server, '2027-05-02T12:00:00Z', { name: MARK }));
+  const owner = await makeBookable(
+    await activeInApril(server, '2027-05-02T12:00:00Z', { name: MARK }),
+  );
   const post = async (path, body) => (await owner.http.post(path, body)).data.id;
   const first = async (path) => (await owner.http.get(path)).data.items[0].id;
   const transcript = [{ speaker: 'caller', text: MARK, offsetSec: 0 }];

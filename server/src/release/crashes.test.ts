@@ -1,6 +1,6 @@
 import { readFileSync, utimesSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY_MS } from '@receptionist/contract';
+import { DAY_MS, HOUR_MS } from '@receptionist/contract';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { apiClient, TEST_KEYS } from '../../../testing/apiClient';
 import { toneWav } from '../../../testing/recordedCall';
@@ -103,7 +103,8 @@ test(
       await writers;
     }
 
-    vi.setSystemTime(FIRST_DAY + KILLS * STEP);
+    // Late enough for a job that the last server had claimed to be due again.
+    vi.setSystemTime(FIRST_DAY + KILLS * STEP + HOUR_MS);
     const last = await startTestServer(storage);
     onTestFinished(last.close);
     await last.jobs.drain();
